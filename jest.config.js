@@ -1,0 +1,40 @@
+const { nodeProject, reactNativeProject } = require('./test/support/projects');
+
+module.exports = {
+  testTimeout: 90_000,
+  // The emulators and Chromium need the remaining cores.
+  maxWorkers: '50%',
+  workerIdleMemoryLimit: '2GB',
+  projects: [
+    {
+      ...reactNativeProject,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/{src,dev,test/fakes}/**/*.test.{ts,tsx}'],
+    },
+    {
+      ...reactNativeProject,
+      displayName: 'acceptance',
+      testMatch: ['<rootDir>/test/{acceptance,app}/**/*.test.{ts,tsx}'],
+    },
+    {
+      ...reactNativeProject,
+      displayName: 'durability',
+      testMatch: ['<rootDir>/test/durability/**/*.test.{ts,tsx}'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'rules',
+      testMatch: ['<rootDir>/test/rules/**/*.test.ts'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'functions',
+      testMatch: ['<rootDir>/{test/functions,functions/src}/**/*.test.ts'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'browser',
+      testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
+    },
+  ],
+};
