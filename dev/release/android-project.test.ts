@@ -84,6 +84,10 @@ describe('AndroidManifest.xml', () => {
     expect(application.allowBackup).toBe('false');
   });
 
+  it('disables predictive back', () => {
+    expect(application.enableOnBackInvokedCallback).toBe('false');
+  });
+
   it('locks the activity to portrait', () => {
     expect(application.activity.screenOrientation).toBe('portrait');
   });

@@ -51,9 +51,11 @@
     </intent>
   </queries>
 
+  <!-- Predictive back is off because React Navigation does not support it. -->
   <application
     android:name=".MainApplication"
     android:allowBackup="false"
+    android:enableOnBackInvokedCallback="false"
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"
     android:supportsRtl="false"
