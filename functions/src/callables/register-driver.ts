@@ -1,10 +1,9 @@
 import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 import type * as v from 'valibot';
 import type { registerDriverInputSchema } from '../../../src/domain/controller-input';
 import { driverCollection, type Driver } from '../../../src/domain/driver';
 import { hasFields } from '../firestore/has-fields';
-import { getDocumentReference, readRecord } from '../firestore/records';
+import { fetchRecord, getDocumentReference } from '../firestore/records';
 import { createFieldError } from './controller-callable';
 
 type Input = v.InferOutput<typeof registerDriverInputSchema>;
@@ -58,10 +57,7 @@ async function createDriver({
 async function getRegisteredDriverId(input: Input): Promise<string> {
   const { email, name, companyName, country, vehicleType } = input;
   const { uid } = await getAuth().getUserByEmail(email);
-  const driver = await getFirestore().runTransaction(
-    transaction => readRecord(transaction, driverCollection, uid),
-    { readOnly: true },
-  );
+  const driver = await fetchRecord(driverCollection, uid);
   const expectedFields = {
     name,
     companyName,

@@ -25,6 +25,15 @@ export function getDocumentReference(
   return getCollectionReference(collection).doc(id);
 }
 
+/** Reads outside a transaction. Returns null if the document is missing or malformed. */
+export async function fetchRecord<TRecord extends { id: string }>(
+  collection: Collection<TRecord>,
+  id: string,
+): Promise<TRecord | null> {
+  const snapshot = await getDocumentReference(collection, id).get();
+  return parseRecord(collection, snapshot);
+}
+
 /** Returns null if the document is missing or malformed. */
 export async function readRecord<TRecord extends { id: string }>(
   transaction: Transaction,

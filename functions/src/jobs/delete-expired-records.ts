@@ -6,7 +6,7 @@ import {
 import { noticeCollection } from '../../../src/domain/notice';
 import { deleteDocuments, queryIdsUntil } from '../firestore/pages';
 
-export const NOTICE_RETENTION_MS = 7 * DAY_MS;
+const NOTICE_RETENTION_MS = 7 * DAY_MS;
 
 /** Deletes the location fixes and notices whose retention period has ended by `now`. */
 export async function deleteExpiredRecords(now: Date): Promise<void> {

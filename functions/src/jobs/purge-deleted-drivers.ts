@@ -33,7 +33,7 @@ import {
 } from '../firestore/records';
 
 /** Leaves a daily job a second attempt within the 30 days that drivers are promised. */
-export const PURGE_DELAY_MS = 28 * DAY_MS;
+const PURGE_DELAY_MS = 28 * DAY_MS;
 
 /** Replaces `driverId` in the delivery evidence of every purged driver. */
 export const PURGED_DRIVER_ID = 'deleted-driver';
@@ -42,15 +42,20 @@ export const PURGED_DRIVER_ID = 'deleted-driver';
 export async function purgeDeletedDrivers(now: Date): Promise<void> {
   const cutoff = new Date(now.getTime() - PURGE_DELAY_MS);
   const query = queryIdsUntil(driverCollection, 'deletionRequestedAt', cutoff);
-  const errors: unknown[] = [];
+  const errorsByDriverId = new Map<string, unknown>();
   for await (const references of readPages(query)) {
     for (const { id } of references) {
       // One driver's failure must not delay the others.
-      await purgeDriver(id, now).catch(error => errors.push(error));
+      await purgeDriver(id, now).catch(error =>
+        errorsByDriverId.set(id, error),
+      );
     }
   }
-  if (errors.length > 0) {
-    throw new AggregateError(errors, `${errors.length} driver purges failed`);
+  if (errorsByDriverId.size > 0) {
+    throw new AggregateError(
+      errorsByDriverId.values(),
+      `Cannot purge driverId ${[...errorsByDriverId.keys()].join(', ')}`,
+    );
   }
 }
 
@@ -58,8 +63,8 @@ export async function purgeDeletedDrivers(now: Date): Promise<void> {
 async function purgeDriver(driverId: string, now: Date): Promise<void> {
   await cancelOpenBookings(driverId, now);
   await anonymizeDeliveryEvidence(driverId);
-  await deleteConversations(driverId);
   await deletePersonalRecords(driverId);
+  await deleteConversations(driverId);
   await deleteAuthUser(driverId);
   await getDocumentReference(driverCollection, driverId).delete();
 }

@@ -1,10 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
 import { getFirestore } from 'firebase-admin/firestore';
 import {
   bookingCollection,
   isCommittedStatus,
 } from '../../../src/domain/booking';
 import { journeyCollection } from '../../../src/domain/journey';
-import { hasFields } from '../firestore/has-fields';
 import {
   getCollectionReference,
   getDocumentReference,
@@ -31,7 +31,7 @@ export function recomputeJourneyLinks(journeyId: string): Promise<void> {
     const linkedBookingIds = bookings
       .filter(booking => isCommittedStatus(booking.status))
       .map(booking => booking.id);
-    if (!hasFields(journey, { linkedBookingIds })) {
+    if (!isDeepStrictEqual(journey.linkedBookingIds ?? [], linkedBookingIds)) {
       transaction.update(getDocumentReference(journeyCollection, journeyId), {
         linkedBookingIds,
       });
