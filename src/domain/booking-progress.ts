@@ -1,9 +1,11 @@
 import { getBookingStatus, isCommittedStatus, type Booking } from './booking';
 import {
   findMilestone,
+  getEarliestMilestones,
   isStopCompleted,
   STOP_MILESTONES,
   type Milestone,
+  type MilestoneEvent,
   type MilestoneType,
 } from './milestone';
 import type { Stop } from './stop';
@@ -11,6 +13,17 @@ import type { Stop } from './stop';
 export interface AllowedMilestone {
   stop: Stop;
   type: MilestoneType;
+}
+
+/** Merges the milestones that the server has recorded with those of `events` that belong to the booking. */
+export function getBookingMilestones(
+  booking: Booking,
+  events: readonly MilestoneEvent[],
+): Milestone[] {
+  return getEarliestMilestones([
+    ...booking.milestones,
+    ...events.filter(event => event.bookingId === booking.id),
+  ]);
 }
 
 /**

@@ -35,8 +35,8 @@ const journeySchema = v.object({
   updatedAt: v.date(),
   deleted: v.boolean(),
   revision: countSchema,
-  /** The accepted or in-progress bookings. Only the server writes it. */
-  linkedBookingIds: v.optional(v.array(idSchema), []),
+  /** The accepted or in-progress bookings. Absent until the server, its only writer, links one. */
+  linkedBookingIds: v.optional(v.array(idSchema)),
 });
 
 export type Journey = v.InferOutput<typeof journeySchema>;

@@ -1,0 +1,27 @@
+import * as v from 'valibot';
+
+/** Returns JSON in which each `Date` is `{ "$date": epochMilliseconds }`. */
+export function encodeRecord(record: unknown): string {
+  return JSON.stringify(
+    record,
+    function (this: Record<string, unknown>, key, value: unknown) {
+      // `value` has already been through `Date.prototype.toJSON`.
+      const original = this[key];
+      return original instanceof Date ? { $date: original.getTime() } : value;
+    },
+  );
+}
+
+/** Throws if `text` is not JSON that matches `schema`. */
+export function decodeRecord<TRecord>(
+  text: string,
+  schema: v.GenericSchema<unknown, TRecord>,
+): TRecord {
+  return v.parse(schema, JSON.parse(text, reviveDate));
+}
+
+function reviveDate(_key: string, value: unknown): unknown {
+  return typeof value === 'object' && value !== null && '$date' in value
+    ? new Date(Number(value.$date))
+    : value;
+}

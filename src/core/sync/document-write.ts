@@ -1,0 +1,68 @@
+import isDeepEqual from 'fast-deep-equal';
+import * as v from 'valibot';
+import { getDocumentPath, type Collection } from '../../domain/collection';
+import type {
+  DocumentFields,
+  DocumentWrite,
+} from '../interfaces/remote-database.interface';
+
+const REVISION_FIELD_PATTERN = /revision$/i;
+
+/** Returns the write that stores a whole record. Throws if the record does not match its schema. */
+export function createRecordWrite<TRecord extends { id: string }>(
+  collection: Collection<TRecord>,
+  record: NoInfer<TRecord>,
+): DocumentWrite {
+  const { id, ...fields } = v.parse(collection.schema, record);
+  return { path: getDocumentPath(collection, id), fields };
+}
+
+/** Returns the write that changes one group of fields. A group that can change again includes its revision. */
+export function createFieldWrite<TRecord extends { id: string }>(
+  collection: Collection<TRecord>,
+  id: string,
+  fields: Partial<NoInfer<TRecord>>,
+): DocumentWrite {
+  return { path: getDocumentPath(collection, id), fields };
+}
+
+export function splitDocumentPath(path: string): {
+  collectionPath: string;
+  id: string;
+} {
+  const separatorIndex = path.lastIndexOf('/');
+  return {
+    collectionPath: path.slice(0, separatorIndex),
+    id: path.slice(separatorIndex + 1),
+  };
+}
+
+/** Returns whether a document already holds the written values, or a later revision of them. */
+export function isWriteApplied(
+  documentFields: DocumentFields,
+  writeFields: DocumentFields,
+): boolean {
+  const fieldNames = Object.keys(writeFields);
+  const revisionField = fieldNames.find(name =>
+    REVISION_FIELD_PATTERN.test(name),
+  );
+  if (revisionField !== undefined) {
+    return (
+      Number(documentFields[revisionField]) >=
+      Number(writeFields[revisionField])
+    );
+  }
+  return fieldNames.every(name =>
+    isDeepEqual(documentFields[name], writeFields[name]),
+  );
+}
+
+/** Merges a write into a document unless the document already supersedes it. */
+export function applyWrite(
+  documentFields: DocumentFields,
+  writeFields: DocumentFields,
+): DocumentFields {
+  return isWriteApplied(documentFields, writeFields)
+    ? documentFields
+    : { ...documentFields, ...writeFields };
+}

@@ -1,0 +1,15 @@
+import type { SyncServices } from '../interfaces/services.interface';
+import type { ChangeEmitter } from './change-emitter';
+import type { DocumentStore } from './document-store';
+import type { Outbox } from './outbox';
+
+/** The state that the parts of one driver's session share. */
+export interface SyncContext {
+  driverId: string;
+  services: SyncServices;
+  changes: ChangeEmitter;
+  documents: DocumentStore;
+  outbox: Outbox;
+  /** Asks the server whether the account is usable. If it is not, ends the session and rejects. */
+  verifyAccount: () => Promise<void>;
+}

@@ -1,0 +1,5 @@
+import type { Logger } from '../interfaces/logger.interface';
+
+export const consoleLogger: Logger = {
+  logError: (message, cause) => console.error(message, cause),
+};
