@@ -1,0 +1,128 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+import { SECOND_MS } from '../../../domain/duration';
+import { createStyleHook } from '../../theme/theme';
+import { MOTION_DURATION_MS, radii, sizes, spacing } from '../../theme/tokens';
+import { Icon } from '../ui/icon.component';
+import { Text } from '../ui/text.component';
+import { Touchable } from '../ui/touchable.component';
+
+const SHORT_VISIBILITY_MS = 3 * SECOND_MS;
+const LONG_VISIBILITY_MS = 6 * SECOND_MS;
+
+/** Clears the tab bar, or a screen's fixed action. */
+const BOTTOM_OFFSET = sizes.primaryAction + spacing.xxl;
+
+interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
+
+export function showToast(message: string, action?: ToastAction): void {
+  presentToast(
+    'info',
+    message,
+    action ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
+    action,
+  );
+}
+
+export function showErrorToast(message: string): void {
+  presentToast('error', message, LONG_VISIBILITY_MS);
+}
+
+function presentToast(
+  type: 'info' | 'error',
+  message: string,
+  visibilityTime: number,
+  action?: ToastAction,
+): void {
+  Toast.show({ type, text1: message, visibilityTime, props: { action } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+const toastConfig: ToastConfig = {
+  info: (params: ToastParams) => <ToastBody {...params} />,
+  error: (params: ToastParams) => <ToastBody {...params} />,
+};
+
+/** Mounted once, after the navigator. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : MOTION_DURATION_MS;
+  return (
+    <Toast
+      config={toastConfig}
+      type="info"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
+}
+
+function ToastBody({
+  type,
+  text1,
+  isVisible,
+  props: { action },
+}: ToastParams): ReactElement | null {
+  const styles = useStyles();
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <View style={styles.toast}>
+      {type === 'error' && <Icon name="alert-circle" color="accent" />}
+      <View style={styles.message}>
+        <Text weight="medium" color="onBrand">
+          {text1}
+        </Text>
+      </View>
+      {action && (
+        <Touchable
+          aria-label={action.label}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <Text weight="bold" color="accent">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.brandSurfaceRaised,
+    borderRadius: radii.button,
+    backgroundColor: colors.brandSurface,
+  },
+  message: { flex: 1, paddingVertical: 14 },
+  action: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+  },
+}));
