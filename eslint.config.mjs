@@ -48,6 +48,6 @@ export default defineConfig(
   importBoundaries,
   {
     files: ['{test,bench}/**/*.{js,ts,tsx}'],
-    languageOptions: { globals: { jest: 'readonly' } },
+    languageOptions: { globals: { jest: 'readonly', beforeEach: 'readonly' } },
   },
 );

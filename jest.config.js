@@ -1,4 +1,8 @@
-const { nodeProject, reactNativeProject } = require('./test/support/projects');
+const {
+  browserProject,
+  nodeProject,
+  reactNativeProject,
+} = require('./test/support/projects');
 
 module.exports = {
   testTimeout: 90_000,
@@ -32,7 +36,7 @@ module.exports = {
       testMatch: ['<rootDir>/{test/functions,functions/src}/**/*.test.ts'],
     },
     {
-      ...nodeProject,
+      ...browserProject,
       displayName: 'browser',
       testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
     },

@@ -1,6 +1,8 @@
 /** The `demo-` prefix keeps every Firebase tool away from real projects. */
 export const DEMO_PROJECT_ID = 'demo-milepost';
 
+export const DEMO_PRIVACY_POLICY_URL = 'https://example.com/privacy';
+
 export const LOOPBACK_HOST = '127.0.0.1';
 
 const DEFAULT_BASE_PORT = 9400;

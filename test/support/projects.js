@@ -31,4 +31,11 @@ const reactNativeProject = {
   ],
 };
 
-module.exports = { nodeProject, reactNativeProject };
+/** Jest settings for suites that drive the preview in Chromium. */
+const browserProject = {
+  ...nodeProject,
+  globalSetup: '<rootDir>/test/support/browser/start-preview.js',
+  globalTeardown: '<rootDir>/test/support/browser/stop-preview.js',
+};
+
+module.exports = { browserProject, nodeProject, reactNativeProject };

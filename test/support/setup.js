@@ -7,3 +7,5 @@ jest.mock(
 );
 
 require('react-native-reanimated').setUpTests();
+
+beforeEach(require('./app-state').installAppState);

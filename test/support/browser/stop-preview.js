@@ -1,0 +1,4 @@
+/** Jest `globalTeardown`. */
+module.exports = function stopPreview() {
+  global.previewServer.kill();
+};
