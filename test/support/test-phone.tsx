@@ -153,6 +153,7 @@ export class TestPhone {
         ? createChunkedMediaStore(database, this.files)
         : this.mediaStore,
       storage: this.storage,
+      ...this.serviceOverrides,
     };
   }
 }
