@@ -50,6 +50,13 @@ describe('analyzeBundle', () => {
     );
   });
 
+  it('measures a module that spans several lines', () => {
+    const moduleCode = '__d(function(g,r,i,a,m){m.exports=`Derby\nLeeds`});';
+    const bundle = buildBundle({ [GAZETTEER_PATH]: moduleCode });
+
+    expect(analyzeBundle(bundle).gazetteerBytes).toBe(moduleCode.length);
+  });
+
   it('excludes gazetteer data from codeBytes', () => {
     const smallBundle = buildBundle({ [GAZETTEER_PATH]: EMPTY_MODULE });
     const largeBundle = buildBundle({ [GAZETTEER_PATH]: DATA_MODULE });

@@ -29,20 +29,22 @@ export function analyzeBundle({
   const filePaths = sources.map(source =>
     path.relative(projectRoot, source).replaceAll(path.sep, '/'),
   );
-  // Metro writes the polyfills, then one `__d(…)` line per module, starting
+  // Metro writes the polyfills, then one `__d(…)` call per module, starting
   // with the entry file. `sources` lists the same files in the same order.
-  const moduleLines = code.split('\n').filter(line => line.startsWith('__d('));
-  const modulePaths = filePaths.slice(filePaths.length - moduleLines.length);
+  const modules = code
+    .split(/\n(?=__d\(|__r\()/)
+    .filter(statement => statement.startsWith('__d('));
+  const modulePaths = filePaths.slice(filePaths.length - modules.length);
   if (modulePaths[0] !== ENTRY_FILE) {
     throw new Error(
       `The source map does not match the bundle: the first module is ${modulePaths[0]}, expected ${ENTRY_FILE}`,
     );
   }
 
-  const gazetteerLines = moduleLines.filter((_line, index) =>
+  const gazetteerModules = modules.filter((_module, index) =>
     GAZETTEER_FILE_PATTERN.test(modulePaths[index]),
   );
-  const gazetteerBytes = Buffer.byteLength(gazetteerLines.join(''));
+  const gazetteerBytes = Buffer.byteLength(gazetteerModules.join(''));
   return {
     codeBytes: Buffer.byteLength(code) - gazetteerBytes,
     gazetteerBytes,
