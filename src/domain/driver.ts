@@ -8,6 +8,13 @@ export const NAVIGATION_APPS = ['system', 'google', 'waze', 'apple'] as const;
 
 export type NavigationApp = (typeof NAVIGATION_APPS)[number];
 
+export const NAVIGATION_APP_LABELS: Record<NavigationApp, string> = {
+  system: 'Phone default',
+  google: 'Google Maps',
+  waze: 'Waze',
+  apple: 'Apple Maps',
+};
+
 const driverSchema = v.object({
   id: idSchema,
   authId: idSchema,

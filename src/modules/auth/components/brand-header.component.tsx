@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Path, Rect } from 'react-native-svg';
 import { Column } from '../../../shared/components/layout/stack.component';
+import { Logo } from '../../../shared/components/ui/logo.component';
 import { Text } from '../../../shared/components/ui/text.component';
-import { createStyleHook, useColors } from '../../../shared/theme/theme';
+import { createStyleHook } from '../../../shared/theme/theme';
 import { spacing } from '../../../shared/theme/tokens';
 
 /** Below this window height the header is one row, which leaves room for the form. */
@@ -31,24 +31,6 @@ export function BrandHeader(): ReactElement {
         )}
       </Column>
     </View>
-  );
-}
-
-function Logo({ size }: { size: number }): ReactElement {
-  const { accent, onAccent } = useColors();
-  return (
-    <Svg width={size} height={size} viewBox="0 0 64 64">
-      <Rect width={64} height={64} rx={15} fill={accent} />
-      <Path d="M18 52V27a14 14 0 0 1 28 0v25z" fill={onAccent} />
-      <Path
-        d="M25 33l7-7 7 7M25 43l7-7 7 7"
-        fill="none"
-        stroke={accent}
-        strokeWidth={4}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-    </Svg>
   );
 }
 

@@ -1,0 +1,46 @@
+import { memo, type ReactElement } from 'react';
+import type { FailureReason, QueueEntry } from '../../../core/sync/queue-entry';
+import { FailedEntryActions } from '../../../shared/components/sync/failed-entry-actions.component';
+import { Card } from '../../../shared/components/ui/card.component';
+import { IconCircle } from '../../../shared/components/ui/icon.component';
+import { Summary } from '../../../shared/components/ui/list-row.component';
+import { Text } from '../../../shared/components/ui/text.component';
+import { formatMoment } from '../../../shared/utils/date-format.util';
+import { ENTRY_ICONS } from './entry-icons.constant';
+
+export const FailedEntryCard = memo(function FailedEntryCard({
+  entry,
+}: {
+  entry: QueueEntry;
+}): ReactElement {
+  return (
+    <Card>
+      <Summary
+        leading={<IconCircle name={ENTRY_ICONS[entry.kind]} tone="danger" />}
+        title={entry.title}
+        subtitle={entry.detail}
+        lineLimit={2}
+      />
+      {entry.failure && (
+        <Text variant="caption" color="danger">
+          {describeFailure(
+            entry.failure.reason,
+            formatMoment(entry.failure.failedAt, new Date()),
+          )}
+        </Text>
+      )}
+      <FailedEntryActions entry={entry} />
+    </Card>
+  );
+});
+
+function describeFailure(reason: FailureReason, timeText: string): string {
+  switch (reason) {
+    case 'refused':
+      return `Not accepted at ${timeText}. If Retry doesn’t help, tell your controller.`;
+    case 'upload-failed':
+      return `Upload failed at ${timeText}. Retry when your signal is better.`;
+    case 'file-missing':
+      return 'The file is no longer on this phone. Please retake it.';
+  }
+}

@@ -1,0 +1,24 @@
+import { buildConfig } from '../../../../config/build-config';
+import { useServices } from '../../../../shared/context/services.context';
+import { useAction } from '../../../../shared/hooks/use-action.hook';
+
+const GEONAMES_URL = 'https://www.geonames.org';
+const GEONAMES_LICENCE_URL = 'https://creativecommons.org/licenses/by/4.0/';
+
+interface AboutViewModel {
+  appVersion: string;
+  openPrivacyPolicy: () => void;
+  openGeoNames: () => void;
+  openGeoNamesLicence: () => void;
+}
+
+export function useAboutViewModel(): AboutViewModel {
+  const { links, privacyPolicyUrl } = useServices();
+  const openUrl = useAction((url: string) => links.openURL(url));
+  return {
+    appVersion: buildConfig.appVersion,
+    openPrivacyPolicy: () => openUrl.run(privacyPolicyUrl),
+    openGeoNames: () => openUrl.run(GEONAMES_URL),
+    openGeoNamesLicence: () => openUrl.run(GEONAMES_LICENCE_URL),
+  };
+}
