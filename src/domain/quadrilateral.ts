@@ -4,6 +4,11 @@ export interface Point {
   y: number;
 }
 
+export interface Size {
+  width: number;
+  height: number;
+}
+
 /** The top-left, top-right, bottom-right and bottom-left corners. */
 export type Quadrilateral = [Point, Point, Point, Point];
 
@@ -32,6 +37,14 @@ export function isConvexQuadrilateral(corners: Quadrilateral): boolean {
         corners[(index + 1) % 4],
         corners[(index + 2) % 4],
       ) > 0,
+  );
+}
+
+/** `corners` must be convex. */
+export function containsPoint(corners: Quadrilateral, point: Point): boolean {
+  return corners.every(
+    (corner, index) =>
+      getCrossProduct(corner, corners[(index + 1) % 4], point) >= 0,
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Point } from '../../../domain/quadrilateral';
+import type { Point, Size } from '../../../domain/quadrilateral';
 import { getPositionOnLine, getTurnSine, intersectLines } from './line';
 import type { SupportedLine } from './line-support';
 
@@ -9,26 +9,36 @@ export interface Corner extends Point {
 
 export interface Side {
   end: Corner;
-  length: number;
-  /** The edge strength summed between the corners. */
-  support: number;
-  /** The edge strength just beyond the corners. A page's sides stop there. */
-  overshoot: number;
   isImageBorder: boolean;
+  /** The support per pixel, at most 1, less a penalty where the line continues past a corner. */
+  confidence: number;
+  /** The confidence, weighted so that a page outscores a picture printed on it. */
+  score: number;
 }
 
 interface Endpoint {
   corner: Corner;
   position: number;
   supportUpTo: number;
+  /** The support just beyond the corner, where a page's side has ended. */
   overshoot: number;
 }
 
+interface LineEndpoints {
+  line: SupportedLine;
+  starts: Endpoint[];
+  ends: Endpoint[];
+}
+
+/** Admits corners of 53° to 127°. */
 const MIN_TURN_SINE = 0.8;
-const CORNER_MARGIN_RATIO = 0.05;
-const MIN_SIDE_RATIO = 0.1;
-const MIN_MEAN_SUPPORT = 0.2;
+/** How far outside the image a corner may lie. All lengths are in pixels. */
+const CORNER_MARGIN = 12;
+const MIN_SIDE_LENGTH = 25;
 const OVERSHOOT_LENGTH = 12;
+const OVERSHOOT_WEIGHT = 1.5;
+const MIN_SIDE_CONFIDENCE = 0.12;
+const LENGTH_EXPONENT = 0.3;
 
 function createEndpoint(
   corner: Corner,
@@ -37,63 +47,72 @@ function createEndpoint(
 ): Endpoint {
   const position = getPositionOnLine(line, corner);
   const supportUpTo = line.getSupportUpTo(position);
-  const overshoot = line.isImageBorder
-    ? 0
-    : Math.abs(
-        line.getSupportUpTo(position + outwardSign * OVERSHOOT_LENGTH) -
-          supportUpTo,
-      );
+  const supportBeyond =
+    outwardSign *
+    (line.getSupportUpTo(position + outwardSign * OVERSHOOT_LENGTH) -
+      supportUpTo);
+  const overshoot = line.isImageBorder ? 0 : Math.max(0, supportBeyond);
   return { corner, position, supportUpTo, overshoot };
 }
 
-/** Returns a directed graph whose nodes are intersections of `lines` and whose arcs are the visible sides between them. */
-export function buildCornerGraph(
+function findEndpoints(
   lines: SupportedLine[],
-  width: number,
-  height: number,
-): Corner[] {
-  const margin = CORNER_MARGIN_RATIO * Math.max(width, height);
-  const minSideLength = MIN_SIDE_RATIO * Math.max(width, height);
-  const corners: Corner[] = [];
-  const starts: Endpoint[][] = lines.map(() => []);
-  const ends: Endpoint[][] = lines.map(() => []);
-
-  lines.forEach((incoming, incomingIndex) => {
-    lines.forEach((outgoing, outgoingIndex) => {
-      if (getTurnSine(incoming, outgoing) < MIN_TURN_SINE) {
-        return;
+  { width, height }: Size,
+): LineEndpoints[] {
+  const endpointsByLine = lines.map((line): LineEndpoints => ({
+    line,
+    starts: [],
+    ends: [],
+  }));
+  for (const incoming of endpointsByLine) {
+    for (const outgoing of endpointsByLine) {
+      if (getTurnSine(incoming.line, outgoing.line) < MIN_TURN_SINE) {
+        continue;
       }
-      const { x, y } = intersectLines(incoming, outgoing);
+      const { x, y } = intersectLines(incoming.line, outgoing.line);
       if (
-        x > -margin &&
-        x < width + margin &&
-        y > -margin &&
-        y < height + margin
+        Math.abs(x) < width / 2 + CORNER_MARGIN &&
+        Math.abs(y) < height / 2 + CORNER_MARGIN
       ) {
         const corner = { x, y, outgoingSides: [] };
-        corners.push(corner);
-        ends[incomingIndex].push(createEndpoint(corner, incoming, 1));
-        starts[outgoingIndex].push(createEndpoint(corner, outgoing, -1));
-      }
-    });
-  });
-
-  lines.forEach(({ isImageBorder }, lineIndex) => {
-    for (const start of starts[lineIndex]) {
-      for (const end of ends[lineIndex]) {
-        const length = end.position - start.position;
-        const support = end.supportUpTo - start.supportUpTo;
-        if (length >= minSideLength && support >= length * MIN_MEAN_SUPPORT) {
-          start.corner.outgoingSides.push({
-            end: end.corner,
-            length,
-            support,
-            overshoot: start.overshoot + end.overshoot,
-            isImageBorder,
-          });
-        }
+        incoming.ends.push(createEndpoint(corner, incoming.line, 1));
+        outgoing.starts.push(createEndpoint(corner, outgoing.line, -1));
       }
     }
-  });
-  return corners;
+  }
+  return endpointsByLine;
+}
+
+function connectEndpoints({ line, starts, ends }: LineEndpoints): void {
+  for (const start of starts) {
+    for (const end of ends) {
+      const length = end.position - start.position;
+      if (length < MIN_SIDE_LENGTH) {
+        continue;
+      }
+      const support = end.supportUpTo - start.supportUpTo;
+      const penalty = OVERSHOOT_WEIGHT * (start.overshoot + end.overshoot);
+      const confidence = (support - penalty) / length;
+      if (confidence >= MIN_SIDE_CONFIDENCE) {
+        start.corner.outgoingSides.push({
+          end: end.corner,
+          isImageBorder: line.isImageBorder,
+          confidence,
+          score: confidence * length ** LENGTH_EXPONENT,
+        });
+      }
+    }
+  }
+}
+
+/** Returns a directed graph: its nodes are intersections of `lines`, and its arcs the supported sides between them. */
+export function buildCornerGraph(
+  lines: SupportedLine[],
+  imageSize: Size,
+): Corner[] {
+  const endpointsByLine = findEndpoints(lines, imageSize);
+  endpointsByLine.forEach(connectEndpoints);
+  return endpointsByLine.flatMap(({ starts }) =>
+    starts.map(start => start.corner),
+  );
 }

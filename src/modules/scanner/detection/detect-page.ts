@@ -2,74 +2,76 @@ import type {
   LumaImage,
   PixelImage,
 } from '../../../core/interfaces/image.interface';
-import { mapCorners, type Quadrilateral } from '../../../domain/quadrilateral';
+import {
+  mapCorners,
+  type Quadrilateral,
+  type Size,
+} from '../../../domain/quadrilateral';
 import { extractChannels } from './channels';
 import { buildCornerGraph } from './corner-graph';
 import { createEdgeIndex } from './edge-index';
 import { findEdges, type EdgePoint } from './find-edges';
 import { findLines } from './find-lines';
 import { createBorderLines, measureLineSupport } from './line-support';
-import { selectOutline } from './select-outline';
+import { getOutlineCorners, selectOutline } from './select-outline';
 import { suppressText } from './suppress-text';
+import { isPageOutline } from './verify-outline';
 
-/** The long edge to which a photo should be resized natively. A larger one gains nothing. */
-export const DETECTION_LONG_EDGE = 640;
-const WORKING_LONG_EDGE = 320;
-const LUMA_MIN_STEP = 2;
-const LUMA_HALF_STEP = 6;
-const BLUE_MIN_STEP = 2;
-const BLUE_HALF_STEP = 3;
+/** Every length in pixels in the detector's stages assumes this size. */
+const WORKING_LONG_EDGE = 256;
+/** The long edge to which a photo should be resized natively: each of its pixels is then sampled once. */
+export const DETECTION_LONG_EDGE = 2 * WORKING_LONG_EDGE;
+
+const LUMA_HALF_STRENGTH_STEP = 6;
+const BLUENESS_HALF_STRENGTH_STEP = 3;
+
+/** Rotates clockwise `corners` so that the first side is the one that points most nearly to the right. */
+function startAtTopLeft(corners: Quadrilateral): Quadrilateral {
+  const sideAngles = corners.map((corner, index) => {
+    const next = corners[(index + 1) % 4];
+    return Math.abs(Math.atan2(next.y - corner.y, next.x - corner.x));
+  });
+  const topLeftIndex = sideAngles.indexOf(Math.min(...sideAngles));
+  return mapCorners(corners, (_, index) => corners[(topLeftIndex + index) % 4]);
+}
+
+function normalizeCorners(
+  centredCorners: Quadrilateral,
+  { width, height }: Size,
+): Quadrilateral {
+  return mapCorners(centredCorners, ({ x, y }) => ({
+    x: Math.max(0, Math.min(1, x / width + 0.5)),
+    y: Math.max(0, Math.min(1, y / height + 0.5)),
+  }));
+}
 
 function detectPage(
   luma: LumaImage,
   colourEdges: EdgePoint[],
 ): Quadrilateral | null {
-  const { width, height } = luma;
-  const diagonal = Math.ceil(Math.hypot(width, height));
-  const lumaEdges = findEdges(
-    suppressText(luma),
-    LUMA_MIN_STEP,
-    LUMA_HALF_STEP,
-  );
-  const edgeIndex = createEdgeIndex(lumaEdges.concat(colourEdges));
-  const lines = findLines(edgeIndex, diagonal)
-    .flatMap(line => measureLineSupport(edgeIndex, line, diagonal))
-    .concat(createBorderLines(width, height));
-  const outline = selectOutline(buildCornerGraph(lines, width, height));
-  if (!outline) {
+  const lumaWithoutText = suppressText(luma);
+  const lumaEdges = findEdges(lumaWithoutText, LUMA_HALF_STRENGTH_STEP);
+  const edgeIndex = createEdgeIndex(lumaEdges.concat(colourEdges), luma);
+  const lines = findLines(edgeIndex)
+    .flatMap(line => measureLineSupport(edgeIndex, line))
+    .concat(createBorderLines(luma));
+  const outline = selectOutline(buildCornerGraph(lines, luma), luma);
+  if (!outline || !isPageOutline(outline, luma, lumaWithoutText)) {
     return null;
   }
-  const corners: Quadrilateral = [
-    outline[0].end,
-    outline[1].end,
-    outline[2].end,
-    outline[3].end,
-  ];
-  const heights = corners.map((corner, index) =>
-    Math.abs(
-      Math.atan2(
-        corners[(index + 1) % 4].y - corner.y,
-        corners[(index + 1) % 4].x - corner.x,
-      ),
-    ),
-  );
-  const topLeftIndex = heights.indexOf(Math.min(...heights));
-  return mapCorners(corners, (_, index) => {
-    const { x, y } = corners[(topLeftIndex + index) % 4];
-    return {
-      x: Math.max(0, Math.min(1, x / width)),
-      y: Math.max(0, Math.min(1, y / height)),
-    };
-  });
+  return normalizeCorners(startAtTopLeft(getOutlineCorners(outline)), luma);
 }
 
 /** Returns the page's corners as fractions of the width and height, or null if there is no page. */
 export function detectPageInPhoto(image: PixelImage): Quadrilateral | null {
   const { luma, blueness } = extractChannels(image, WORKING_LONG_EDGE);
-  return detectPage(luma, findEdges(blueness, BLUE_MIN_STEP, BLUE_HALF_STEP));
+  return detectPage(
+    luma,
+    findEdges(suppressText(blueness), BLUENESS_HALF_STRENGTH_STEP),
+  );
 }
 
-/** As `detectPageInPhoto`, for a live grayscale frame with a long edge of about 256 pixels. */
+/** As `detectPageInPhoto`, for a live grayscale frame with a long edge of 256 pixels. */
 export function detectPageInFrame(frame: LumaImage): Quadrilateral | null {
   return detectPage(frame, []);
 }

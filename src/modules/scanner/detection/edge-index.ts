@@ -1,55 +1,93 @@
+import type { Size } from '../../../domain/quadrilateral';
 import type { EdgePoint } from './find-edges';
 import type { Line } from './line';
 
-/** Edge points grouped by angle bin, so that a line visits only those that face its way. */
-export type EdgeIndex = EdgePoint[][];
+/** Edge points grouped by angle, so that a line visits only those that face its way. */
+export interface EdgeIndex {
+  edgesByAngle: EdgePoint[][];
+  /** Each angle bin's total edge strength over the image's area. */
+  densityByAngle: number[];
+  /** Half the image's diagonal, which bounds every offset and position. */
+  radius: number;
+}
 
-export const ANGLE_BIN_COUNT = 180;
+const ANGLE_BIN_COUNT = 180;
 export const RADIANS_PER_BIN = (2 * Math.PI) / ANGLE_BIN_COUNT;
 const ANGLE_TOLERANCE_BINS = 9;
+/** In pixels. It lets a line follow the side of a slightly curled page. */
 const DISTANCE_TOLERANCE = 2;
 
-export function wrapAngleBin(bin: number): number {
-  return (bin + ANGLE_BIN_COUNT) % ANGLE_BIN_COUNT;
-}
-
 function getAngleBin(angle: number): number {
-  return wrapAngleBin(Math.round(angle / RADIANS_PER_BIN));
-}
-
-export function createEdgeIndex(edges: EdgePoint[]): EdgeIndex {
-  const edgeIndex: EdgeIndex = Array.from(
-    { length: ANGLE_BIN_COUNT },
-    () => [],
+  return (
+    (Math.round(angle / RADIANS_PER_BIN) + ANGLE_BIN_COUNT) % ANGLE_BIN_COUNT
   );
-  for (const edge of edges) {
-    edgeIndex[getAngleBin(edge.angle)].push(edge);
-  }
-  return edgeIndex;
 }
 
-/** Returns the edge points that lie on the line and rise towards its normal. */
+/** Returns the angle bins at most `spread` from `centreBin`. */
+export function getNearbyBins(centreBin: number, spread: number): number[] {
+  const bins: number[] = [];
+  for (let bin = centreBin - spread; bin <= centreBin + spread; bin++) {
+    bins.push((bin + ANGLE_BIN_COUNT) % ANGLE_BIN_COUNT);
+  }
+  return bins;
+}
+
+function getAlignedBins({ normalX, normalY }: Line): number[] {
+  return getNearbyBins(
+    getAngleBin(Math.atan2(normalY, normalX)),
+    ANGLE_TOLERANCE_BINS,
+  );
+}
+
+export function createEdgeIndex(
+  edges: EdgePoint[],
+  { width, height }: Size,
+): EdgeIndex {
+  const edgesByAngle = Array.from(
+    { length: ANGLE_BIN_COUNT },
+    (): EdgePoint[] => [],
+  );
+  const densityByAngle = edgesByAngle.map(() => 0);
+  for (const edge of edges) {
+    const bin = getAngleBin(edge.angle);
+    edgesByAngle[bin].push(edge);
+    densityByAngle[bin] += edge.strength / (width * height);
+  }
+  return {
+    edgesByAngle,
+    densityByAngle,
+    radius: Math.ceil(Math.hypot(width, height) / 2),
+  };
+}
+
+/** Returns the edge points that lie on `line` and rise towards its normal. */
 export function findInliers(
-  edgeIndex: EdgeIndex,
-  { normalX, normalY, offset }: Line,
+  { edgesByAngle }: EdgeIndex,
+  line: Line,
 ): EdgePoint[] {
-  const lineBin = getAngleBin(Math.atan2(normalY, normalX));
-  const minOffset = offset - DISTANCE_TOLERANCE;
-  const maxOffset = offset + DISTANCE_TOLERANCE;
+  const { normalX, normalY } = line;
+  const minOffset = line.offset - DISTANCE_TOLERANCE;
+  const maxOffset = line.offset + DISTANCE_TOLERANCE;
   const inliers: EdgePoint[] = [];
-  for (
-    let bin = lineBin - ANGLE_TOLERANCE_BINS;
-    bin <= lineBin + ANGLE_TOLERANCE_BINS;
-    bin++
-  ) {
-    const edges = edgeIndex[wrapAngleBin(bin)];
-    for (let index = 0, count = edges.length; index < count; index++) {
-      const edge = edges[index];
-      const edgeOffset = edge.x * normalX + edge.y * normalY;
-      if (edgeOffset > minOffset && edgeOffset < maxOffset) {
+  for (const bin of getAlignedBins(line)) {
+    for (const edge of edgesByAngle[bin]) {
+      const offset = edge.x * normalX + edge.y * normalY;
+      if (offset > minOffset && offset < maxOffset) {
         inliers.push(edge);
       }
     }
   }
   return inliers;
+}
+
+/** Returns the mean strength that any line parallel to `line` collects from the image's texture. */
+export function estimateChanceStrength(
+  { densityByAngle }: EdgeIndex,
+  line: Line,
+): number {
+  const density = getAlignedBins(line).reduce(
+    (sum, bin) => sum + densityByAngle[bin],
+    0,
+  );
+  return 1 - Math.exp(-density * 2 * DISTANCE_TOLERANCE);
 }

@@ -1,6 +1,7 @@
 import type { Point } from '../../../domain/quadrilateral';
 import type { Channel } from './channels';
 
+/** From this stage on, coordinates are in pixels from the image's centre. */
 export interface EdgePoint extends Point {
   /** The direction in which the channel rises, in radians. */
   angle: number;
@@ -8,35 +9,39 @@ export interface EdgePoint extends Point {
   strength: number;
 }
 
-const SOBEL_GAIN = 4;
-
 interface Gradients {
   horizontal: Int16Array;
   vertical: Int16Array;
   squaredMagnitudes: Int32Array;
 }
 
+/** The Sobel response to a step of one level. */
+const SOBEL_GAIN = 4;
+/** Smaller steps, in levels, are sensor or compression noise. */
+const MIN_STEP = 3;
+
+/** The outermost rows and columns of the result are not valid. */
 function computeSobelGradients({ width, pixels }: Channel): Gradients {
   const horizontal = new Int16Array(pixels.length);
   const vertical = new Int16Array(pixels.length);
   const squaredMagnitudes = new Int32Array(pixels.length);
-  const endIndex = pixels.length - width;
+  const endIndex = pixels.length - width - 1;
+  // The 3 × 3 window slides right, so only its right column is read at each pixel.
   let leftSum = 0;
   let centreSum = 0;
   let leftDifference = 0;
   let centreDifference = 0;
-  // The window wraps between rows, so the first and last columns hold no valid gradient.
   for (let index = width; index < endIndex; index++) {
-    const above = pixels[index - width];
-    const below = pixels[index + width];
-    const rightSum = above + 2 * pixels[index] + below;
+    const rightIndex = index + 1;
+    const above = pixels[rightIndex - width];
+    const below = pixels[rightIndex + width];
+    const rightSum = above + 2 * pixels[rightIndex] + below;
     const rightDifference = below - above;
     const gradientX = rightSum - leftSum;
     const gradientY = leftDifference + 2 * centreDifference + rightDifference;
-    horizontal[index - 1] = gradientX;
-    vertical[index - 1] = gradientY;
-    squaredMagnitudes[index - 1] =
-      gradientX * gradientX + gradientY * gradientY;
+    horizontal[index] = gradientX;
+    vertical[index] = gradientY;
+    squaredMagnitudes[index] = gradientX * gradientX + gradientY * gradientY;
     leftSum = centreSum;
     centreSum = rightSum;
     leftDifference = centreDifference;
@@ -45,38 +50,35 @@ function computeSobelGradients({ width, pixels }: Channel): Gradients {
   return { horizontal, vertical, squaredMagnitudes };
 }
 
-/** Returns the local maxima of the gradient. A step of `halfStrengthStep` levels has strength 0.5. */
+/** Returns the gradient's local maxima at sub-pixel positions. A step of `halfStrengthStep` levels has strength 0.5. */
 export function findEdges(
   channel: Channel,
-  minStep: number,
   halfStrengthStep: number,
 ): EdgePoint[] {
   const { width, height } = channel;
   const { horizontal, vertical, squaredMagnitudes } =
     computeSobelGradients(channel);
-  const minSquaredMagnitude = (minStep * SOBEL_GAIN) ** 2;
+  const minSquaredMagnitude = (MIN_STEP * SOBEL_GAIN) ** 2;
   const edges: EdgePoint[] = [];
   for (let y = 2; y < height - 2; y++) {
-    for (let x = 2, index = y * width + x; x < width - 2; x++, index++) {
-      const squaredMagnitude = squaredMagnitudes[index];
-      if (squaredMagnitude < minSquaredMagnitude) {
+    const rowStart = y * width;
+    const endIndex = rowStart + width - 2;
+    for (let index = rowStart + 2; index < endIndex; index++) {
+      const current = squaredMagnitudes[index];
+      if (current < minSquaredMagnitude) {
         continue;
       }
       const gradientX = horizontal[index];
-      const isVerticalEdge = 2 * gradientX * gradientX > squaredMagnitude;
+      const isVerticalEdge = 2 * gradientX * gradientX > current;
       const neighbourOffset = isVerticalEdge ? 1 : width;
-      if (
-        squaredMagnitude > squaredMagnitudes[index - neighbourOffset] &&
-        squaredMagnitude >= squaredMagnitudes[index + neighbourOffset]
-      ) {
-        const step = Math.sqrt(squaredMagnitude) / SOBEL_GAIN;
-        const before = squaredMagnitudes[index - neighbourOffset];
-        const after = squaredMagnitudes[index + neighbourOffset];
-        const peakShift =
-          (after - before) / (before + squaredMagnitude + after);
+      const previous = squaredMagnitudes[index - neighbourOffset];
+      const next = squaredMagnitudes[index + neighbourOffset];
+      if (current > previous && current >= next) {
+        const step = Math.sqrt(current) / SOBEL_GAIN;
+        const shift = (next - previous) / (previous + current + next);
         edges.push({
-          x: x + 0.5 + (isVerticalEdge ? peakShift : 0),
-          y: y + 0.5 + (isVerticalEdge ? 0 : peakShift),
+          x: index - rowStart - (width - 1) / 2 + (isVerticalEdge ? shift : 0),
+          y: y - (height - 1) / 2 + (isVerticalEdge ? 0 : shift),
           angle: Math.atan2(vertical[index], gradientX),
           strength: step / (step + halfStrengthStep),
         });

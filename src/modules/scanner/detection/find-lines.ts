@@ -1,70 +1,89 @@
 import {
-  ANGLE_BIN_COUNT,
   findInliers,
+  getNearbyBins,
   RADIANS_PER_BIN,
-  wrapAngleBin,
   type EdgeIndex,
 } from './edge-index';
 import type { EdgePoint } from './find-edges';
 import { fitLine, type Line } from './line';
 
-interface Peak {
-  line: Line;
-  votes: number;
+/** The Hough transform's votes for one angle, by offset bin. */
+interface AccumulatorRow {
+  normalX: number;
+  normalY: number;
+  votes: Float32Array;
 }
 
-const VOTE_SPREAD_BINS = 3;
+interface Peak {
+  line: Line;
+  voteTotal: number;
+}
+
+const VOTE_SPREAD_BINS = 2;
 const OFFSET_BIN_SIZE = 2;
-const MIN_VOTES = 6;
-const MAX_PEAK_COUNT = 300;
-const MAX_LINE_COUNT = 30;
+/** The share of its vote that an edge in the image's corner loses. Clutter tends to surround the page. */
+const PERIPHERY_DISCOUNT = 0.75;
+const MIN_VOTES = 4;
+const MAX_PEAK_COUNT = 120;
+const MAX_LINE_COUNT = 24;
+/** A peak with a smaller share of edge points that no stronger line has claimed is a duplicate. */
 const MIN_UNCLAIMED_SHARE = 0.3;
 
-/** Returns the local maxima of one angle's row of the Hough transform. */
-function findPeaksAtAngle(
-  edgeIndex: EdgeIndex,
-  angleBin: number,
-  diagonal: number,
-): Peak[] {
-  const normalX = Math.cos(angleBin * RADIANS_PER_BIN);
-  const normalY = Math.sin(angleBin * RADIANS_PER_BIN);
-  const offsetBinCount = Math.ceil((2 * diagonal) / OFFSET_BIN_SIZE);
-  const histogram = new Float32Array(offsetBinCount);
-  for (
-    let bin = angleBin - VOTE_SPREAD_BINS;
-    bin <= angleBin + VOTE_SPREAD_BINS;
-    bin++
-  ) {
-    for (const { x, y, strength } of edgeIndex[wrapAngleBin(bin)]) {
-      histogram[
-        Math.round((x * normalX + y * normalY + diagonal) / OFFSET_BIN_SIZE)
-      ] += strength;
+function accumulateVotes({
+  edgesByAngle,
+  radius,
+}: EdgeIndex): AccumulatorRow[] {
+  const rows = edgesByAngle.map((_, bin) => ({
+    normalX: Math.cos(bin * RADIANS_PER_BIN),
+    normalY: Math.sin(bin * RADIANS_PER_BIN),
+    votes: new Float32Array(Math.ceil((2 * radius) / OFFSET_BIN_SIZE) + 1),
+  }));
+  edgesByAngle.forEach((edges, edgeBin) => {
+    const weights = edges.map(
+      ({ x, y, strength }) =>
+        strength * (1 - (PERIPHERY_DISCOUNT * Math.hypot(x, y)) / radius),
+    );
+    for (const bin of getNearbyBins(edgeBin, VOTE_SPREAD_BINS)) {
+      const { normalX, normalY, votes } = rows[bin];
+      for (let index = 0; index < edges.length; index++) {
+        const { x, y } = edges[index];
+        const offset = x * normalX + y * normalY;
+        votes[Math.round((offset + radius) / OFFSET_BIN_SIZE)] +=
+          weights[index];
+      }
     }
-  }
+  });
+  return rows;
+}
 
+function findPeaks(
+  { normalX, normalY, votes }: AccumulatorRow,
+  radius: number,
+): Peak[] {
   const peaks: Peak[] = [];
-  for (let bin = 1; bin < offsetBinCount - 1; bin++) {
-    const votes = histogram[bin];
+  const lastBin = votes.length - 1;
+  for (let bin = 1; bin < lastBin; bin++) {
+    const current = votes[bin];
     if (
-      votes >= MIN_VOTES &&
-      votes > histogram[bin - 1] &&
-      votes >= histogram[bin + 1]
+      current >= MIN_VOTES &&
+      current > votes[bin - 1] &&
+      current >= votes[bin + 1]
     ) {
       peaks.push({
-        line: { normalX, normalY, offset: bin * OFFSET_BIN_SIZE - diagonal },
+        line: { normalX, normalY, offset: bin * OFFSET_BIN_SIZE - radius },
         // A line between two bins splits its votes.
-        votes: votes + Math.max(histogram[bin - 1], histogram[bin + 1]),
+        voteTotal: current + Math.max(votes[bin - 1], votes[bin + 1]),
       });
     }
   }
   return peaks;
 }
 
-/** Returns the strongest distinct straight lines. `diagonal` is the image's, in pixels. */
-export function findLines(edgeIndex: EdgeIndex, diagonal: number): Line[] {
-  const peaks = edgeIndex
-    .flatMap((_, angleBin) => findPeaksAtAngle(edgeIndex, angleBin, diagonal))
-    .sort((first, second) => second.votes - first.votes)
+/** Returns the strongest distinct straight lines. */
+export function findLines(edgeIndex: EdgeIndex): Line[] {
+  const peaks = accumulateVotes(edgeIndex)
+    .flatMap(row => findPeaks(row, edgeIndex.radius))
+    .sort((first, second) => second.voteTotal - first.voteTotal)
     .slice(0, MAX_PEAK_COUNT);
   const claimedEdges = new Set<EdgePoint>();
   const lines: Line[] = [];
@@ -73,7 +92,7 @@ export function findLines(edgeIndex: EdgeIndex, diagonal: number): Line[] {
     const unclaimed = inliers.filter(edge => !claimedEdges.has(edge));
     if (unclaimed.length > inliers.length * MIN_UNCLAIMED_SHARE) {
       unclaimed.forEach(edge => claimedEdges.add(edge));
-      lines.push(fitLine(inliers, peak.line));
+      lines.push(fitLine(inliers));
     }
     if (lines.length === MAX_LINE_COUNT) {
       break;

@@ -34,8 +34,8 @@ export function intersectLines(first: Line, second: Line): Point {
   };
 }
 
-/** Returns the total least squares fit of `points`, facing the same way as `estimate`. */
-export function fitLine(points: Point[], estimate: Line): Line {
+/** Returns the total least squares fit of `points`. */
+export function fitLine(points: Point[]): Line {
   let sumX = 0;
   let sumY = 0;
   let sumXY = 0;
@@ -54,8 +54,5 @@ export function fitLine(points: Point[], estimate: Line): Line {
   const direction = Math.atan2(2 * covariance, varianceDifference) / 2;
   const normalX = -Math.sin(direction);
   const normalY = Math.cos(direction);
-  const line = { normalX, normalY, offset: meanX * normalX + meanY * normalY };
-  return normalX * estimate.normalX + normalY * estimate.normalY > 0
-    ? line
-    : reverseLine(line);
+  return { normalX, normalY, offset: meanX * normalX + meanY * normalY };
 }

@@ -33,9 +33,9 @@ function filterRowsAndTranspose(
 }
 
 /** Erases dark marks under five pixels wide by morphological closing, which leaves the page's sides in place. */
-export function suppressText(luma: Channel): Channel {
+export function suppressText(channel: Channel): Channel {
   return [Math.max, Math.max, Math.min, Math.min].reduce(
     filterRowsAndTranspose,
-    luma,
+    channel,
   );
 }
