@@ -86,6 +86,7 @@ export const runRetention = onSchedule(
 export const runDataDeletion = onSchedule(
   {
     schedule: 'every day 03:00',
+    timeZone: 'UTC',
     timeoutSeconds: MAX_JOB_TIMEOUT_SECONDS,
     memory: '512MiB',
     retryCount: 3,

@@ -1,6 +1,5 @@
 /** Admin SDK access to the emulators, which bypasses the rules. */
 import { randomUUID } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { LOOPBACK_HOST } from '../../dev/emulators/emulator-config';
@@ -16,9 +15,6 @@ import { buildDriver, omitId } from '../support/builders';
 
 /** A deletion request at this time is safe from a purge that another suite runs on the shared project. */
 export const FUTURE_TIME = new Date('2100-01-01T00:00:00Z');
-
-const TRIGGER_TIMEOUT_MS = 60_000;
-const POLL_INTERVAL_MS = 50;
 
 /** Points the default Admin app at `projectId`. Triggers fire only in DEMO_PROJECT_ID. */
 export function setUpAdminProject(projectId: string) {
@@ -83,17 +79,4 @@ export async function fetchNoticeTypes(driverId: string) {
 export async function fetchDocumentIds(collection: { path: string }) {
   const { docs } = await getCollectionReference(collection).select().get();
   return docs.map(snapshot => snapshot.id);
-}
-
-/** Repeats `assert` until it stops throwing, and rethrows its last error at the timeout. */
-export async function waitForAssertion(assert: () => Promise<void>) {
-  const deadlineMs = Date.now() + TRIGGER_TIMEOUT_MS;
-  while (Date.now() < deadlineMs) {
-    try {
-      return await assert();
-    } catch {
-      await setTimeout(POLL_INTERVAL_MS);
-    }
-  }
-  await assert();
 }

@@ -5,11 +5,8 @@ import {
 import { bookingCollection } from '../../src/domain/booking';
 import { journeyCollection } from '../../src/domain/journey';
 import { BASE_TIME } from '../support/builders';
-import {
-  fetchNoticeTypes,
-  storeNewDriver,
-  waitForAssertion,
-} from './admin-project';
+import { waitUntil } from '../support/wait-until';
+import { fetchNoticeTypes, storeNewDriver } from './admin-project';
 import { storeAllMilestones, storeNewJourney } from './booking-fixtures';
 import {
   buildBookingInput,
@@ -153,7 +150,7 @@ describe('an accepted booking', () => {
 
   it('reopens when a stop is appended after its completion', async () => {
     await storeAllMilestones(await fetchBooking());
-    await waitForAssertion(async () =>
+    await waitUntil(async () =>
       expect((await fetchBooking()).status).toBe('completed'),
     );
 
@@ -181,7 +178,7 @@ describe.each([
   it('is not offered again by a delayed repeat of the first call', async () => {
     await saveBooking();
 
-    await waitForAssertion(async () =>
+    await waitUntil(async () =>
       expect((await fetchBooking()).status).toBe('cancelled'),
     );
   });

@@ -1,5 +1,6 @@
 import { PAGE_SIZE } from '../../functions/src/firestore/pages';
 import { deleteExpiredRecords } from '../../functions/src/jobs/delete-expired-records';
+import { driverLocationCollection } from '../../src/domain/driver-location';
 import { DAY_MS } from '../../src/domain/duration';
 import { locationFixCollection } from '../../src/domain/location-fix';
 import { createLapseNotice, noticeCollection } from '../../src/domain/notice';
@@ -13,6 +14,16 @@ import {
 setUpIsolatedProject('demo-retention');
 
 describe.each([
+  {
+    collection: driverLocationCollection,
+    dayCount: 30,
+    fields: {
+      driverId: DRIVER_ID,
+      ...buildPosition(),
+      revision: 1,
+      receivedAt: BASE_TIME,
+    },
+  },
   {
     collection: locationFixCollection,
     dayCount: 30,
@@ -52,3 +63,16 @@ describe.each([
     });
   },
 );
+
+it('deletes a fix from a phone whose clock is a year ahead', async () => {
+  const capturedAt = new Date(BASE_TIME.getTime() + 365 * DAY_MS);
+  await storeRecords(locationFixCollection, {
+    id: 'fix-1',
+    driverId: DRIVER_ID,
+    ...buildPosition({ capturedAt }),
+  });
+
+  await deleteExpiredRecords(BASE_TIME);
+
+  expect(await fetchDocumentIds(locationFixCollection)).toEqual([]);
+});

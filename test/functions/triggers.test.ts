@@ -16,13 +16,13 @@ import { journeyCollection } from '../../src/domain/journey';
 import { getMessageCollection } from '../../src/domain/message';
 import { getReadReceiptCollection } from '../../src/domain/read-receipt';
 import { BASE_TIME, buildMessage, buildPosition } from '../support/builders';
+import { waitUntil } from '../support/wait-until';
 import {
   fetchNoticeTypes,
   FUTURE_TIME,
   setUpAdminProject,
   storeNewDriver,
   storeRecords,
-  waitForAssertion,
 } from './admin-project';
 import {
   storeAllMilestones,
@@ -41,13 +41,13 @@ const OFFER_FIELDS = {
 let driverId: string;
 
 function waitForFields(collection, id: string, expectedFields: object) {
-  return waitForAssertion(async () =>
+  return waitUntil(async () =>
     expect(await fetchRecord(collection, id)).toMatchObject(expectedFields),
   );
 }
 
 function waitForDeletion(collection, id: string) {
-  return waitForAssertion(async () =>
+  return waitUntil(async () =>
     expect(await fetchRecord(collection, id)).toBeNull(),
   );
 }
@@ -209,7 +209,7 @@ describe('onThreadWritten', () => {
   });
 
   it('raises a notice for a message', async () => {
-    await waitForAssertion(async () =>
+    await waitUntil(async () =>
       expect(await fetchNoticeTypes(driverId)).toEqual(['message']),
     );
   });

@@ -58,7 +58,7 @@ export async function readBookingProgress(
 }
 
 /** Returns the booking's `stopKinds` field, which the rules read because they cannot search `stops`. */
-export function getStopKinds({ stops }: Booking): Record<string, string> {
+function getStopKinds({ stops }: Booking): Record<string, string> {
   return Object.fromEntries(stops.map(stop => [stop.id, stop.kind]));
 }
 

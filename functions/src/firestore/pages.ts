@@ -18,14 +18,15 @@ export function queryIdsByField(
   return getCollectionReference(collection).where(field, '==', value).select();
 }
 
-/** Returns a query for the documents whose `dateField` is at most `cutoff`. The page cursor needs that field. */
-export function queryIdsUntil(
+/** Returns a query that compares `dateField` with `cutoff`. It selects that field for the page cursor. */
+export function queryIdsByDate(
   collection: { path: string },
   dateField: string,
+  operator: '<=' | '>',
   cutoff: Date,
 ): Query {
   return getCollectionReference(collection)
-    .where(dateField, '<=', cutoff)
+    .where(dateField, operator, cutoff)
     .orderBy(dateField)
     .select(dateField);
 }

@@ -5,7 +5,7 @@ import {
   createLapseNotice,
   noticeCollection,
 } from '../../../src/domain/notice';
-import { queryIdsUntil, readPages } from '../firestore/pages';
+import { queryIdsByDate, readPages } from '../firestore/pages';
 import {
   getDocumentReference,
   readRecord,
@@ -14,7 +14,12 @@ import {
 
 /** Makes every driver whose availability has ended by `now` unavailable, with one notice each. */
 export async function lapseAvailability(now: Date): Promise<void> {
-  const query = queryIdsUntil(driverCollection, 'availabilityUntil', now);
+  const query = queryIdsByDate(
+    driverCollection,
+    'availabilityUntil',
+    '<=',
+    now,
+  );
   for await (const references of readPages(query)) {
     await Promise.all(
       references.map(({ id }) => lapseDriverAvailability(id, now)),

@@ -22,8 +22,8 @@ import { getReadReceiptCollection } from '../../../src/domain/read-receipt';
 import { cancelOpenBookings } from '../bookings/cancellation';
 import {
   deleteDocuments,
+  queryIdsByDate,
   queryIdsByField,
-  queryIdsUntil,
   readPages,
   updateDocuments,
 } from '../firestore/pages';
@@ -41,7 +41,12 @@ export const PURGED_DRIVER_ID = 'deleted-driver';
 /** Purges every driver whose deletion request is at least PURGE_DELAY_MS old at `now`. */
 export async function purgeDeletedDrivers(now: Date): Promise<void> {
   const cutoff = new Date(now.getTime() - PURGE_DELAY_MS);
-  const query = queryIdsUntil(driverCollection, 'deletionRequestedAt', cutoff);
+  const query = queryIdsByDate(
+    driverCollection,
+    'deletionRequestedAt',
+    '<=',
+    cutoff,
+  );
   const errorsByDriverId = new Map<string, unknown>();
   for await (const references of readPages(query)) {
     for (const { id } of references) {
