@@ -1,3 +1,8 @@
 const { getDefaultConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+// Firebase repeats its licence header hundreds of times, and Hermes bytecode keeps no comment anyway.
+config.transformer.minifierConfig.output.comments = false;
+
+module.exports = config;

@@ -34,6 +34,7 @@ import {
 } from './fake-storage';
 
 const NETWORK_MODE_KEY = 'networkMode';
+const LOCATION_STATUS_KEY = 'locationStatus';
 
 /** The preview's services, and the fakes that the preview page and the browser tests operate. */
 export interface PreviewPhone {
@@ -63,14 +64,14 @@ export function createPreviewPhone(ports: Ports): PreviewPhone {
   const fakes = {
     camera: createFakeCamera(),
     links: new FakeLinks(),
-    location: new FakeLocation(),
+    location: createPersistentLocation(),
     push: createFakePush(sessionServices),
   };
   const services: Services = {
     ...sessionServices,
     ...fakes,
     haptics: { playEffect: () => {} },
-    imageProcessor: createFakeImageProcessor(syncServices.files),
+    imageProcessor: createFakeImageProcessor(),
     DateTimePicker: FakeDateTimePicker,
     MapView: FakeMapView,
     hideSplashScreen: () => {},
@@ -89,6 +90,22 @@ function createPersistentNetwork(): FakeNetwork {
     sessionStorage.setItem(NETWORK_MODE_KEY, network.getMode()),
   );
   return network;
+}
+
+/** Permissions and native tracking also outlive the app's process. */
+function createPersistentLocation(): FakeLocation {
+  const location = new FakeLocation();
+  const storedStatus = sessionStorage.getItem(LOCATION_STATUS_KEY);
+  if (storedStatus !== null) {
+    location.status = JSON.parse(storedStatus) as FakeLocation['status'];
+  }
+  window.addEventListener('pagehide', () =>
+    sessionStorage.setItem(
+      LOCATION_STATUS_KEY,
+      JSON.stringify(location.status),
+    ),
+  );
+  return location;
 }
 
 function createSyncServices(

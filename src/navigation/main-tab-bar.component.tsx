@@ -2,7 +2,10 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useOfferCount } from '../modules/bookings/hooks/use-booking-counts.hook';
-import { useNewLoadAlertCount } from '../modules/load-alerts/hooks/use-new-load-alert-count.hook';
+import {
+  useHasMoreNewLoadAlerts,
+  useNewLoadAlertCount,
+} from '../modules/load-alerts/hooks/use-new-load-alert-count.hook';
 import { useUnreadMessageCount } from '../modules/messenger/hooks/use-unread-message-count.hook';
 import {
   CountBadge,
@@ -22,18 +25,24 @@ export function MainTabBar({
   const styles = useStyles();
   const offerCount = useOfferCount();
   const newAlertCount = useNewLoadAlertCount();
+  const hasMoreNewAlerts = useHasMoreNewLoadAlerts();
   const unreadCount = useUnreadMessageCount();
   const tabs = [
-    { name: 'Home', icon: 'home', badgeCount: 0 },
-    { name: 'Bookings', icon: 'cube', badgeCount: offerCount },
-    { name: 'Journeys', icon: 'trail-sign', badgeCount: 0 },
-    { name: 'Alerts', icon: 'flash', badgeCount: newAlertCount },
-    { name: 'Messages', icon: 'chatbubbles', badgeCount: unreadCount },
+    { name: 'Home', icon: 'home', count: 0 },
+    { name: 'Bookings', icon: 'cube', count: offerCount },
+    { name: 'Journeys', icon: 'trail-sign', count: 0 },
+    {
+      name: 'Alerts',
+      icon: 'flash',
+      count: newAlertCount,
+      isLowerBound: hasMoreNewAlerts,
+    },
+    { name: 'Messages', icon: 'chatbubbles', count: unreadCount },
   ] as const;
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {tabs.map(({ name, icon, badgeCount }) => {
+      {tabs.map(({ name, icon, ...badge }) => {
         const isSelected = state.routes[state.index].name === name;
         const color = isSelected ? 'primary' : 'textSecondary';
         return (
@@ -41,9 +50,7 @@ export function MainTabBar({
             key={name}
             role="tab"
             aria-label={
-              badgeCount > 0
-                ? `${name}, ${formatBadgeCount(badgeCount)} new`
-                : name
+              badge.count > 0 ? `${name}, ${formatBadgeCount(badge)} new` : name
             }
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
@@ -64,7 +71,7 @@ export function MainTabBar({
               {name}
             </Text>
             <View style={styles.badge}>
-              <CountBadge count={badgeCount} />
+              <CountBadge {...badge} />
             </View>
           </Touchable>
         );

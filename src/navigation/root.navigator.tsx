@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import { useNoticeLifecycle } from '../modules/notices/hooks/use-notice-lifecycle.hook';
 import { useTrackingLifecycle } from '../modules/tracking/hooks/use-tracking-lifecycle.hook';
 import { EmptyState } from '../shared/components/feedback/empty-state.component';
 import { Screen } from '../shared/components/layout/screen.component';
@@ -15,7 +14,6 @@ export function RootNavigator(): ReactElement {
   const state = useSessionState();
   const isRestoring = state.status === 'restoring';
   useTrackingLifecycle();
-  useNoticeLifecycle();
 
   useEffect(() => {
     if (isRestoring) {

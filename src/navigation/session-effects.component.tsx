@@ -2,6 +2,7 @@ import { useBookingSync } from '../modules/bookings/hooks/use-booking-sync.hook'
 import { useJourneySync } from '../modules/journeys/hooks/use-journey-sync.hook';
 import { useLoadAlertSync } from '../modules/load-alerts/hooks/use-load-alert-sync.hook';
 import { useMediaPruning } from '../modules/media/hooks/use-media-pruning.hook';
+import { usePhotoDraftRecovery } from '../modules/media/hooks/use-photo-draft-recovery.hook';
 import { useMessengerSync } from '../modules/messenger/hooks/use-messenger-sync.hook';
 import { useNotices } from '../modules/notices/hooks/use-notices.hook';
 
@@ -11,6 +12,7 @@ export function SessionEffects(): null {
   useJourneySync();
   useLoadAlertSync();
   useMessengerSync();
+  usePhotoDraftRecovery();
   useMediaPruning();
   useNotices();
   return null;

@@ -78,7 +78,7 @@ export class TestPhone {
       ...sessionServices,
       camera: this.camera,
       haptics: this.haptics,
-      imageProcessor: createFakeImageProcessor(this.files),
+      imageProcessor: createFakeImageProcessor(),
       links: this.links,
       location: this.location,
       push: this.push,

@@ -23,7 +23,7 @@ export function CountTile({
   label,
   onPress,
 }: CountTileProps): ReactElement {
-  const countText = formatBadgeCount(count);
+  const countText = formatBadgeCount({ count });
   return (
     <Touchable
       aria-label={`${countText} ${label}`}

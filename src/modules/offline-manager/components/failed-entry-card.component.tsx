@@ -8,31 +8,29 @@ import { Text } from '../../../shared/components/ui/text.component';
 import { formatMoment } from '../../../shared/utils/date-format.util';
 import { ENTRY_ICONS } from './entry-icons.constant';
 
-export const FailedEntryCard = memo(function FailedEntryCard({
-  entry,
-}: {
-  entry: QueueEntry;
-}): ReactElement {
-  return (
-    <Card>
-      <Summary
-        leading={<IconCircle name={ENTRY_ICONS[entry.kind]} tone="danger" />}
-        title={entry.title}
-        subtitle={entry.detail}
-        lineLimit={2}
-      />
-      {entry.failure && (
-        <Text variant="caption" color="danger">
-          {describeFailure(
-            entry.failure.reason,
-            formatMoment(entry.failure.failedAt, new Date()),
-          )}
-        </Text>
-      )}
-      <FailedEntryActions entry={entry} />
-    </Card>
-  );
-});
+export const FailedEntryCard = memo(
+  ({ entry }: { entry: QueueEntry }): ReactElement => {
+    return (
+      <Card>
+        <Summary
+          leading={<IconCircle name={ENTRY_ICONS[entry.kind]} tone="danger" />}
+          title={entry.title}
+          subtitle={entry.detail}
+          lineLimit={2}
+        />
+        {entry.failure && (
+          <Text variant="caption" color="danger">
+            {describeFailure(
+              entry.failure.reason,
+              formatMoment(entry.failure.failedAt, new Date()),
+            )}
+          </Text>
+        )}
+        <FailedEntryActions entry={entry} />
+      </Card>
+    );
+  },
+);
 
 function describeFailure(reason: FailureReason, timeText: string): string {
   switch (reason) {

@@ -13,32 +13,31 @@ interface WaitingEntryCardProps {
   detail: string;
 }
 
-export const WaitingEntryCard = memo(function WaitingEntryCard({
-  entry,
-  detail,
-}: WaitingEntryCardProps): ReactElement {
-  return (
-    <Card layout="flush">
-      <ListRow
-        leading={<IconCircle name={ENTRY_ICONS[entry.kind]} tone="neutral" />}
-        title={entry.title}
-        subtitle={
-          entry.nextAttemptAt
-            ? `${detail} · next try ${formatTime(entry.nextAttemptAt)}`
-            : detail
-        }
-        lineLimit={2}
-        trailing={
-          <Column align="flex-end">
-            <Text variant="caption" weight="semibold" isTabular>
-              {formatTime(entry.createdAt)}
-            </Text>
-            <Text variant="small" color="textSecondary">
-              {formatDay(entry.createdAt, new Date())}
-            </Text>
-          </Column>
-        }
-      />
-    </Card>
-  );
-});
+export const WaitingEntryCard = memo(
+  ({ entry, detail }: WaitingEntryCardProps): ReactElement => {
+    return (
+      <Card layout="flush">
+        <ListRow
+          leading={<IconCircle name={ENTRY_ICONS[entry.kind]} tone="neutral" />}
+          title={entry.title}
+          subtitle={
+            entry.nextAttemptAt
+              ? `${detail} · next try ${formatTime(entry.nextAttemptAt)}`
+              : detail
+          }
+          lineLimit={2}
+          trailing={
+            <Column align="flex-end">
+              <Text variant="caption" weight="semibold" isTabular>
+                {formatTime(entry.createdAt)}
+              </Text>
+              <Text variant="small" color="textSecondary">
+                {formatDay(entry.createdAt, new Date())}
+              </Text>
+            </Column>
+          }
+        />
+      </Card>
+    );
+  },
+);

@@ -6,16 +6,22 @@ import { Text } from './text.component';
 
 const MAX_DISPLAYED_COUNT = 99;
 
-export function formatBadgeCount(count: number): string {
-  return count > MAX_DISPLAYED_COUNT
-    ? `${MAX_DISPLAYED_COUNT}+`
+export interface BadgeCount {
+  count: number;
+  /** There are more than `count`, but the phone does not know how many. */
+  isLowerBound?: boolean;
+}
+
+export function formatBadgeCount({ count, isLowerBound }: BadgeCount): string {
+  return count > MAX_DISPLAYED_COUNT || isLowerBound
+    ? `${Math.min(count, MAX_DISPLAYED_COUNT)}+`
     : String(count);
 }
 
 /** A red count of things that need the driver. Renders nothing for zero. */
-export function CountBadge({ count }: { count: number }): ReactElement | null {
+export function CountBadge(badge: BadgeCount): ReactElement | null {
   const styles = useStyles();
-  if (count === 0) {
+  if (badge.count === 0) {
     return null;
   }
   return (
@@ -26,7 +32,7 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
         color="onBadge"
         maxFontSizeMultiplier={1.2}
       >
-        {formatBadgeCount(count)}
+        {formatBadgeCount(badge)}
       </Text>
     </View>
   );
