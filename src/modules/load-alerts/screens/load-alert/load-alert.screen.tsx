@@ -1,0 +1,145 @@
+import type { ReactElement } from 'react';
+import type { LocalRecord } from '../../../../core/sync/local-records';
+import type { LoadAlert } from '../../../../domain/load-alert';
+import { Banner } from '../../../../shared/components/feedback/banner.component';
+import { EmptyState } from '../../../../shared/components/feedback/empty-state.component';
+import { Skeleton } from '../../../../shared/components/feedback/skeleton.component';
+import { AppBar } from '../../../../shared/components/layout/app-bar.component';
+import {
+  Screen,
+  ScreenContent,
+  ScreenFooter,
+} from '../../../../shared/components/layout/screen.component';
+import { Row } from '../../../../shared/components/layout/stack.component';
+import { Button } from '../../../../shared/components/ui/button.component';
+import { Card, Divider } from '../../../../shared/components/ui/card.component';
+import { IconCircle } from '../../../../shared/components/ui/icon.component';
+import { Summary } from '../../../../shared/components/ui/list-row.component';
+import { RouteSummary } from '../../../../shared/components/ui/route-summary.component';
+import { useNow } from '../../../../shared/hooks/use-now.hook';
+import type { ScreenProps } from '../../../../shared/routes';
+import { formatDayAndTime } from '../../../../shared/utils/date-format.util';
+import { formatWeight } from '../../../../shared/utils/number-format.util';
+import { LoadAlertHeader } from '../../components/load-alert-header.component';
+import {
+  useLoadAlertViewModel,
+  type LoadAlertViewModel,
+} from './load-alert.view-model';
+
+export function LoadAlertScreen({
+  route,
+}: ScreenProps<'LoadAlert'>): ReactElement {
+  const viewModel = useLoadAlertViewModel(route.params.loadAlertId);
+  const { alert } = viewModel;
+  return (
+    <Screen>
+      <AppBar title="Load alert" dismissal="back" />
+      {alert === null ? (
+        <ScreenContent reachesBottomEdge>
+          <MissingAlert {...viewModel} />
+        </ScreenContent>
+      ) : (
+        <>
+          <ScreenContent>
+            <AlertDetails alert={alert} />
+            <Row gap="md">
+              {alert.status !== 'saved' && (
+                <Button
+                  label="Save"
+                  icon="bookmark-outline"
+                  variant="tinted"
+                  size="medium"
+                  flex={1}
+                  onPress={viewModel.saveAlert}
+                />
+              )}
+              <Button
+                label="Delete"
+                icon="trash-outline"
+                variant="secondary"
+                size="medium"
+                flex={1}
+                isDisabled={alert.status === 'deleted'}
+                onPress={viewModel.deleteAlert}
+              />
+            </Row>
+          </ScreenContent>
+          <ScreenFooter>
+            <Button
+              label="Message controller"
+              icon="chatbubble-outline"
+              onPress={() => viewModel.messageController(alert)}
+            />
+          </ScreenFooter>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function AlertDetails({
+  alert,
+}: {
+  alert: LocalRecord<LoadAlert>;
+}): ReactElement {
+  const now = useNow();
+  return (
+    <>
+      {alert.collectAt < now && (
+        <Banner
+          tone="warning"
+          icon="time-outline"
+          message="The collection time has passed. Ask your controller if it’s still available."
+        />
+      )}
+      <Card>
+        <LoadAlertHeader alert={alert} now={now} />
+        <RouteSummary
+          origin={{ title: alert.fromText, subtitle: 'Pickup' }}
+          destination={{ title: alert.toText, subtitle: 'Delivery' }}
+        />
+        <Divider />
+        <Summary
+          title={formatDayAndTime(alert.collectAt, now)}
+          subtitle="Collection"
+          leading={<IconCircle name="time-outline" />}
+        />
+        <Summary
+          title={formatWeight(alert.weightKg)}
+          subtitle="Weight"
+          leading={<IconCircle name="cube-outline" />}
+        />
+      </Card>
+    </>
+  );
+}
+
+function MissingAlert({
+  fetchStatus,
+  retryFetch,
+}: LoadAlertViewModel): ReactElement {
+  switch (fetchStatus) {
+    case 'pending':
+      return <Skeleton />;
+    case 'error':
+      return (
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="warning"
+          title="Not downloaded yet"
+          message="Opening this alert needs signal."
+        >
+          <Button label="Try again" onPress={retryFetch} />
+        </EmptyState>
+      );
+    case 'success':
+      return (
+        <EmptyState
+          icon="flash-off-outline"
+          tone="neutral"
+          title="Alert not available"
+          message="It has been deleted. Go back to see your other alerts."
+        />
+      );
+  }
+}
