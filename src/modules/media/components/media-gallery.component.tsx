@@ -5,11 +5,13 @@ import { Card } from '../../../shared/components/ui/card.component';
 import { IconCircle } from '../../../shared/components/ui/icon.component';
 import { Text } from '../../../shared/components/ui/text.component';
 import { Touchable } from '../../../shared/components/ui/touchable.component';
+import { useSession } from '../../../shared/context/session.context';
+import { useAction } from '../../../shared/hooks/use-action.hook';
 import { useAppNavigation } from '../../../shared/hooks/use-app-navigation.hook';
 import { formatTime } from '../../../shared/utils/date-format.util';
 import { formatCount } from '../../../shared/utils/number-format.util';
 import { useBookingMedia } from '../hooks/use-booking-media.hook';
-import { useUploadRecovery } from '../hooks/use-upload-recovery.hook';
+import { useRetake } from '../hooks/use-retake.hook';
 import { UPLOAD_STATE_BADGES } from '../upload-state.constant';
 import {
   formatItemCounts,
@@ -26,16 +28,22 @@ export function MediaGallery({
 }: {
   bookingId: string;
 }): ReactElement | null {
+  const { queue } = useSession();
   const items = useBookingMedia(bookingId);
-  const { retryUploads, retakeItem } = useUploadRecovery('push');
-  if (items.length === 0) {
-    return null;
-  }
   const failedItems = items.filter(item => getUploadState(item) === 'failed');
   const missingItem = items.find(
     item => getUploadState(item) === 'file-missing',
   );
+  const retakeItem = useRetake('push');
+  const retryUploads = useAction(async () => {
+    for (const entry of failedItems.flatMap(item => item.queueEntry ?? [])) {
+      await queue.retryEntry(entry.id);
+    }
+  });
 
+  if (items.length === 0) {
+    return null;
+  }
   return (
     <Card>
       <Row justify="space-between" isWrapping>
@@ -58,7 +66,7 @@ export function MediaGallery({
           message={`${formatCount(failedItems.length, 'upload')} failed.`}
           action={{
             label: 'Retry',
-            onPress: () => retryUploads.run(failedItems),
+            onPress: retryUploads.run,
           }}
         />
       )}

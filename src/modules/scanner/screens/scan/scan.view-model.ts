@@ -1,0 +1,105 @@
+import { useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import type { DocumentCameraHandle } from '../../../../core/interfaces/camera.interface';
+import type { MediaItem } from '../../../../domain/media-item';
+import type { Point, Quadrilateral } from '../../../../domain/quadrilateral';
+import { showToast } from '../../../../shared/components/feedback/toast.component';
+import { useServices } from '../../../../shared/context/services.context';
+import { useSession } from '../../../../shared/context/session.context';
+import {
+  useAction,
+  type Action,
+} from '../../../../shared/hooks/use-action.hook';
+import { useAppNavigation } from '../../../../shared/hooks/use-app-navigation.hook';
+import { useDiscardGuard } from '../../../../shared/hooks/use-discard-guard.hook';
+import { useBookingMedia } from '../../../media/hooks/use-booking-media.hook';
+import {
+  useCameraSession,
+  type CameraSession,
+} from '../../../media/hooks/use-camera-session.hook';
+import {
+  addMediaItem,
+  createMediaItem,
+  type MediaTarget,
+} from '../../../media/repositories/media-item.repository';
+import { isLimitReached } from '../../../media/utils/media-item.util';
+import { JPEG_QUALITY } from '../../../media/utils/photo-encoding.util';
+import { cropPage } from '../../crop/crop-page';
+import { INSET_CORNERS, moveCorner } from '../../utils/page-corners.util';
+import { readScanSource, type ScanSource } from '../../utils/scan-source.util';
+
+export interface UnsavedScan {
+  item: MediaItem;
+  source: ScanSource;
+  corners: Quadrilateral;
+}
+
+export interface ScanViewModel {
+  camera: CameraSession<DocumentCameraHandle>;
+  isLimitReached: boolean;
+  /** Null while the viewfinder shows. */
+  scan: UnsavedScan | null;
+  cropPercentage: number;
+  capturePage: Action;
+  adjustCorner: (cornerIndex: number, corner: Point) => void;
+  retakeScan: () => void;
+  saveScan: Action<[scan: UnsavedScan]>;
+}
+
+export function useScanViewModel(target: MediaTarget): ScanViewModel {
+  const { files, haptics, imageProcessor } = useServices();
+  const session = useSession();
+  const navigation = useAppNavigation();
+  const { key: routeKey } = useRoute();
+  const items = useBookingMedia(target.bookingId);
+  const camera = useCameraSession<DocumentCameraHandle>();
+  const [scan, setScan] = useState<UnsavedScan | null>(null);
+  const [cropPercentage, setCropPercentage] = useState(0);
+
+  const capturePage = useAction(async () => {
+    const item = createMediaItem(session.driverId, 'document', target);
+    const source = await camera.capturePhoto(readScanSource);
+    setScan({ item, source, corners: source.detectedCorners ?? INSET_CORNERS });
+  });
+
+  const closeScreen = useDiscardGuard(scan !== null || capturePage.isRunning, {
+    title: 'Discard this scan?',
+    message: 'It hasn’t been saved to the booking.',
+  });
+
+  const saveScan = useAction(async ({ item, source, corners }: UnsavedScan) => {
+    setCropPercentage(0);
+    const page = await cropPage(source.image, corners, fraction =>
+      setCropPercentage(Math.round(fraction * 100)),
+    );
+    const jpegBytes = await imageProcessor.encodeJpeg(page, JPEG_QUALITY);
+    const isDiscarded = navigation
+      .getState()
+      .routes.every(({ key }) => key !== routeKey);
+    if (isDiscarded) {
+      return;
+    }
+    await addMediaItem(session, files, item, jpegBytes);
+    haptics.playEffect('success');
+    showToast('Scan added');
+    closeScreen();
+  });
+
+  return {
+    camera,
+    isLimitReached: isLimitReached(items, 'document'),
+    scan,
+    cropPercentage,
+    capturePage,
+    adjustCorner: (cornerIndex, corner) =>
+      setScan(
+        current =>
+          current && {
+            ...current,
+            corners: moveCorner(current.corners, cornerIndex, corner),
+          },
+      ),
+    retakeScan: () => setScan(null),
+    saveScan,
+  };
+}

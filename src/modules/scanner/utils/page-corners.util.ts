@@ -1,0 +1,54 @@
+import {
+  getCrossProduct,
+  mapCorners,
+  type Point,
+  type Quadrilateral,
+} from '../../../domain/quadrilateral';
+
+// Corners in this file are fractions of the photo's width and height.
+
+export const INSET_CORNERS: Quadrilateral = [
+  { x: 0.1, y: 0.1 },
+  { x: 0.9, y: 0.1 },
+  { x: 0.9, y: 0.9 },
+  { x: 0.1, y: 0.9 },
+];
+
+/** Below this, a corner is almost on a neighbour or on the line between its neighbours. */
+const MIN_CROSS_PRODUCT = 0.01;
+
+function canCrop(corners: Quadrilateral): boolean {
+  return corners.every(
+    (corner, index) =>
+      getCrossProduct(
+        corner,
+        corners[(index + 1) % 4],
+        corners[(index + 2) % 4],
+      ) >= MIN_CROSS_PRODUCT,
+  );
+}
+
+/** Returns null unless `detectedCorners` outline a page that can be cropped and adjusted. */
+export function getUsableCorners(
+  detectedCorners: Quadrilateral | null,
+): Quadrilateral | null {
+  return detectedCorners && canCrop(detectedCorners) ? detectedCorners : null;
+}
+
+/** Keeps the corner inside the photo. Returns `corners` unchanged if the move would cross or flatten the outline. */
+export function moveCorner(
+  corners: Quadrilateral,
+  cornerIndex: number,
+  { x, y }: Point,
+): Quadrilateral {
+  const movedCorners = mapCorners(corners, (corner, index) =>
+    index === cornerIndex
+      ? { x: clampFraction(x), y: clampFraction(y) }
+      : corner,
+  );
+  return canCrop(movedCorners) ? movedCorners : corners;
+}
+
+function clampFraction(value: number): number {
+  return Math.min(1, Math.max(0, value));
+}
