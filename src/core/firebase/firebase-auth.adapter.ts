@@ -1,4 +1,3 @@
-import { FirebaseError } from 'firebase/app';
 import {
   onAuthStateChanged,
   sendPasswordResetEmail,
@@ -9,6 +8,7 @@ import {
 import { AuthError, type AuthProblem } from '../errors';
 import type { AuthClient } from '../interfaces/auth-client.interface';
 import { withTimeout } from '../utils/timeout.util';
+import { getErrorCode } from './firebase-error';
 
 const PROBLEM_BY_ERROR_CODE: Partial<Record<string, AuthProblem>> = {
   'auth/invalid-credential': 'wrong-details',
@@ -49,8 +49,4 @@ export function createFirebaseAuthClient(auth: Auth): AuthClient {
 
 function throwAuthError(error: unknown): never {
   throw new AuthError(PROBLEM_BY_ERROR_CODE[getErrorCode(error)] ?? 'network');
-}
-
-function getErrorCode(error: unknown): string {
-  return error instanceof FirebaseError ? error.code : '';
 }

@@ -1,4 +1,3 @@
-import { FirebaseError } from 'firebase/app';
 import * as full from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import { RefusedRequestError } from '../errors';
@@ -9,6 +8,7 @@ import type {
   RemoteQuery,
 } from '../interfaces/remote-database.interface';
 import type { FirebaseClients } from './firebase-clients';
+import { getErrorCode } from './firebase-error';
 import { decodeFields, encodeWrite } from './firestore-values';
 
 /** Every other code is transient; Firestore Lite reports a network failure as `unknown`. */
@@ -130,8 +130,8 @@ async function runRequest<TResult>(
   try {
     return await sendRequest();
   } catch (error) {
-    if (error instanceof FirebaseError && REFUSAL_CODES.includes(error.code)) {
-      throw new RefusedRequestError(`${error.code}: ${error.message}`);
+    if (REFUSAL_CODES.includes(getErrorCode(error))) {
+      throw new RefusedRequestError(String(error));
     }
     throw error;
   }
