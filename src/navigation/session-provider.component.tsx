@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import {
+  useEffect,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -11,6 +12,7 @@ import type { DriverSession } from '../core/session/driver-session';
 import { driverCollection } from '../domain/driver';
 import { ConfirmProvider } from '../shared/components/feedback/confirm-dialog.component';
 import { EmptyState } from '../shared/components/feedback/empty-state.component';
+import { hideToast } from '../shared/components/feedback/toast.component';
 import { Screen } from '../shared/components/layout/screen.component';
 import { Button } from '../shared/components/ui/button.component';
 import { useServices } from '../shared/context/services.context';
@@ -19,13 +21,14 @@ import { useForegroundEffect } from '../shared/hooks/use-foreground-effect.hook'
 import { useListener } from '../shared/hooks/use-listener.hook';
 import { useRecordSelection } from '../shared/hooks/use-records.hook';
 
-/** Scopes the query cache and open dialogs to one session, so the next driver inherits neither. */
+/** Scopes the query cache, dialogs and toasts to one session, so the next driver inherits none of them. */
 export function SessionProvider({
   session,
   children,
 }: PropsWithChildren<{ session: DriverSession }>): ReactElement {
   const [queryClient] = useState(createQueryClient);
   useForegroundEffect(() => session.resumeSync());
+  useEffect(() => hideToast, []);
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={queryClient}>

@@ -39,6 +39,10 @@ export function showErrorToast(message: string): void {
   presentToast('error', message, LONG_VISIBILITY_MS);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function presentToast(
   type: 'info' | 'error',
   message: string,
@@ -91,7 +95,7 @@ function ToastBody({
         <Touchable
           aria-label={action.label}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
           style={styles.action}

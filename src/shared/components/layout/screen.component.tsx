@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, Ref } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../theme/theme';
@@ -37,11 +38,15 @@ export function useContentStyle({
 
 export function ScreenContent({
   children,
+  ref,
   ...contentOptions
-}: PropsWithChildren<ContentOptions>): ReactElement {
+}: PropsWithChildren<
+  ContentOptions & { ref?: Ref<KeyboardAwareScrollViewRef> }
+>): ReactElement {
   const contentStyle = useContentStyle(contentOptions);
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={scrollStyles.container}

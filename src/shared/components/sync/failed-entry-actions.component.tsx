@@ -19,7 +19,7 @@ export function FailedEntryActions({
     const isConfirmed = await confirm({
       icon: 'trash-outline',
       title: 'Discard this update?',
-      message: `“${entry.title}” will be removed from this phone, and your controller will never get it.`,
+      message: `“${entry.title}” will be removed from this phone, and will never be sent.`,
       confirmLabel: 'Discard',
       isDestructive: true,
     });
