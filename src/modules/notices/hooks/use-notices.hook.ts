@@ -1,0 +1,48 @@
+import { StackActions } from '@react-navigation/native';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import type { PushMessage } from '../../../core/interfaces/push.interface';
+import { showToast } from '../../../shared/components/feedback/toast.component';
+import { useServices } from '../../../shared/context/services.context';
+import { useSession } from '../../../shared/context/session.context';
+import { useAppNavigation } from '../../../shared/hooks/use-app-navigation.hook';
+import {
+  getNoticeRoute,
+  isSameRoute,
+  type NoticeRoute,
+} from '../utils/notice-route.util';
+
+/** Shows a notice as a toast in the foreground, and opens the screen of a pressed notice. */
+export function useNotices(): void {
+  const { push } = useServices();
+  const { driverId } = useSession();
+  // Outside a screen this is the container, which lacks the stack's `push` and `popTo` methods.
+  const navigation = useAppNavigation();
+
+  function isRouteOpen(route: NoticeRoute): boolean {
+    return isSameRoute(route, navigation.getState()?.routes.at(-1));
+  }
+
+  const openNotice = useLatestCallback((message: PushMessage) => {
+    const route = getNoticeRoute(message, driverId);
+    if (route === null) {
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
+    } else if (!isRouteOpen(route)) {
+      navigation.dispatch(StackActions.push(route.name, route.params));
+    }
+  });
+
+  const showNotice = useLatestCallback((message: PushMessage) => {
+    const route = getNoticeRoute(message, driverId);
+    const text = `${message.title}\n${message.body}`;
+    if (route === null || !isRouteOpen(route)) {
+      showToast(text, { label: 'View', onPress: () => openNotice(message) });
+    } else if (route.name !== 'Thread') {
+      showToast(text);
+    }
+  });
+
+  useEffect(() => push.onMessage(showNotice), [push, showNotice]);
+  useEffect(() => push.onNotificationPress(openNotice), [push, openNotice]);
+  useEffect(() => void push.register(), [push]);
+}
