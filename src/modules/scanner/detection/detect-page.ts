@@ -7,14 +7,14 @@ import {
   type Quadrilateral,
   type Size,
 } from '../../../domain/quadrilateral';
-import { extractChannels } from './channels';
+import { extractChannels, type Channel } from './channels';
 import { buildCornerGraph } from './corner-graph';
 import { createEdgeIndex } from './edge-index';
-import { findEdges, type EdgePoint } from './find-edges';
+import { findEdges } from './find-edges';
 import { findLines } from './find-lines';
 import { createBorderLines, measureLineSupport } from './line-support';
 import { getOutlineCorners, selectOutline } from './select-outline';
-import { suppressText } from './suppress-text';
+import { inpaintText, suppressText } from './suppress-text';
 import { isPageOutline } from './verify-outline';
 
 /** Every length in pixels in the detector's stages assumes this size. */
@@ -45,12 +45,15 @@ function normalizeCorners(
   }));
 }
 
-function detectPage(
-  luma: LumaImage,
-  colourEdges: EdgePoint[],
-): Quadrilateral | null {
+function detectPage(luma: Channel, blueness?: Channel): Quadrilateral | null {
   const lumaWithoutText = suppressText(luma);
   const lumaEdges = findEdges(lumaWithoutText, LUMA_HALF_STRENGTH_STEP);
+  const colourEdges = blueness
+    ? findEdges(
+        inpaintText(blueness, luma, lumaWithoutText),
+        BLUENESS_HALF_STRENGTH_STEP,
+      )
+    : [];
   const edgeIndex = createEdgeIndex(lumaEdges.concat(colourEdges), luma);
   const lines = findLines(edgeIndex)
     .flatMap(line => measureLineSupport(edgeIndex, line))
@@ -65,13 +68,10 @@ function detectPage(
 /** Returns the page's corners as fractions of the width and height, or null if there is no page. */
 export function detectPageInPhoto(image: PixelImage): Quadrilateral | null {
   const { luma, blueness } = extractChannels(image, WORKING_LONG_EDGE);
-  return detectPage(
-    luma,
-    findEdges(suppressText(blueness), BLUENESS_HALF_STRENGTH_STEP),
-  );
+  return detectPage(luma, blueness);
 }
 
 /** As `detectPageInPhoto`, for a live grayscale frame with a long edge of 256 pixels. */
 export function detectPageInFrame(frame: LumaImage): Quadrilateral | null {
-  return detectPage(frame, []);
+  return detectPage(frame);
 }

@@ -16,7 +16,7 @@ interface AccumulatorRow {
 
 interface Peak {
   line: Line;
-  voteTotal: number;
+  prominence: number;
 }
 
 const VOTE_SPREAD_BINS = 2;
@@ -24,6 +24,7 @@ const OFFSET_BIN_SIZE = 2;
 /** The share of its vote that an edge in the image's corner loses. Clutter tends to surround the page. */
 const PERIPHERY_DISCOUNT = 0.75;
 const MIN_VOTES = 4;
+const BASELINE_DISTANCE_BINS = 4;
 const MAX_PEAK_COUNT = 120;
 const MAX_LINE_COUNT = 24;
 /** A peak with a smaller share of edge points that no stronger line has claimed is a duplicate. */
@@ -56,6 +57,16 @@ function accumulateVotes({
   return rows;
 }
 
+/** Returns a peak's votes above those of the parallel lines beside it, which texture raises equally. */
+function getProminence(votes: Float32Array, bin: number): number {
+  // A line between two bins splits its votes.
+  const peakVotes = votes[bin] + Math.max(votes[bin - 1], votes[bin + 1]);
+  const baselineVotes =
+    (votes[bin - BASELINE_DISTANCE_BINS] ?? 0) +
+    (votes[bin + BASELINE_DISTANCE_BINS] ?? 0);
+  return peakVotes - baselineVotes;
+}
+
 function findPeaks(
   { normalX, normalY, votes }: AccumulatorRow,
   radius: number,
@@ -71,8 +82,7 @@ function findPeaks(
     ) {
       peaks.push({
         line: { normalX, normalY, offset: bin * OFFSET_BIN_SIZE - radius },
-        // A line between two bins splits its votes.
-        voteTotal: current + Math.max(votes[bin - 1], votes[bin + 1]),
+        prominence: getProminence(votes, bin),
       });
     }
   }
@@ -83,7 +93,7 @@ function findPeaks(
 export function findLines(edgeIndex: EdgeIndex): Line[] {
   const peaks = accumulateVotes(edgeIndex)
     .flatMap(row => findPeaks(row, edgeIndex.radius))
-    .sort((first, second) => second.voteTotal - first.voteTotal)
+    .sort((first, second) => second.prominence - first.prominence)
     .slice(0, MAX_PEAK_COUNT);
   const claimedEdges = new Set<EdgePoint>();
   const lines: Line[] = [];

@@ -1,5 +1,8 @@
 import type { Channel } from './channels';
 
+/** In luma levels below the surrounding paper. */
+const MIN_MARK_DARKNESS = 10;
+
 /**
  * Applies `select` to a five-pixel window along each row. The result is transposed,
  * so a second call filters the columns and restores the orientation.
@@ -38,4 +41,28 @@ export function suppressText(channel: Channel): Channel {
     filterRowsAndTranspose,
     channel,
   );
+}
+
+/**
+ * Replaces `colour` with that of the neighbouring paper wherever `suppressText` erased a mark.
+ * Closing cannot do this, because ink is bluer than yellow paper and yellower than white paper.
+ */
+export function inpaintText(
+  colour: Channel,
+  luma: Channel,
+  lumaWithoutText: Channel,
+): Channel {
+  const { width } = colour;
+  const pixels = colour.pixels.slice();
+  for (let index = width; index < pixels.length; index++) {
+    if (
+      lumaWithoutText.pixels[index] - luma.pixels[index] >=
+      MIN_MARK_DARKNESS
+    ) {
+      pixels[index] = Math.round(
+        (pixels[index - 1] + pixels[index - width]) / 2,
+      );
+    }
+  }
+  return { ...colour, pixels };
 }
