@@ -80,7 +80,7 @@ describe('uploads while timers are frozen', () => {
     expect(phone.database.readCount).toBe(2);
   });
 
-  it('sends 2,160 offline fixes in at most 45 commits', async () => {
+  it('sends 2,160 offline fixes in 44 commits', async () => {
     phone.network.setMode('offline');
     await phone.emitPositions(2160);
 
@@ -88,7 +88,7 @@ describe('uploads while timers are frozen', () => {
     await phone.session.queue.replay();
 
     expect(phone.getServerFixes()).toHaveLength(2160);
-    expect(phone.database.commits.length).toBeLessThanOrEqual(45);
+    expect(phone.database.commits).toHaveLength(44);
   });
 
   it('sends the newest position before the history', async () => {

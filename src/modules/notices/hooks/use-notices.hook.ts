@@ -25,7 +25,7 @@ export function useNotices(): void {
 
   const openNotice = useLatestCallback((message: PushMessage) => {
     const route = getNoticeRoute(message, driverId);
-    if (route === null) {
+    if (route.name === 'Home') {
       navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
     } else if (!isRouteOpen(route)) {
       navigation.dispatch(StackActions.push(route.name, route.params));
@@ -35,7 +35,7 @@ export function useNotices(): void {
   const showNotice = useLatestCallback((message: PushMessage) => {
     const route = getNoticeRoute(message, driverId);
     const text = `${message.title}\n${message.body}`;
-    if (route === null || !isRouteOpen(route)) {
+    if (!isRouteOpen(route)) {
       showToast(text, { label: 'View', onPress: () => openNotice(message) });
     } else if (route.name !== 'Thread') {
       showToast(text);

@@ -1,20 +1,23 @@
+import {
+  getFocusedRouteNameFromRoute,
+  type Route,
+} from '@react-navigation/native';
 import type { PushMessage } from '../../../core/interfaces/push.interface';
 import { getParticipantIds } from '../../../domain/conversation';
 import type { RootStackParamList } from '../../../shared/routes';
 
-type RouteName = 'Booking' | 'LoadAlert' | 'Thread';
+export type NoticeRoute =
+  | { name: 'Home' }
+  | { name: 'Booking'; params: RootStackParamList['Booking'] }
+  | { name: 'LoadAlert'; params: RootStackParamList['LoadAlert'] }
+  | { name: 'Thread'; params: RootStackParamList['Thread'] };
 
-export type NoticeRoute = {
-  [TName in RouteName]: { name: TName; params: RootStackParamList[TName] };
-}[RouteName];
-
-/** Returns the screen of the record that `message` is about, or null if Home covers it. */
 export function getNoticeRoute(
   { type, targetId }: PushMessage,
   driverId: string,
-): NoticeRoute | null {
+): NoticeRoute {
   if (targetId === null) {
-    return null;
+    return { name: 'Home' };
   }
   switch (type) {
     case 'booking_offered':
@@ -30,15 +33,22 @@ export function getNoticeRoute(
       return { name: 'Thread', params: { participantId } };
     }
     default:
-      return null;
+      return { name: 'Home' };
   }
 }
 
 /** Ignores parameters that only `currentRoute` has, such as a thread's draft. */
 export function isSameRoute(
   route: NoticeRoute,
-  currentRoute: { name: string; params?: object } | undefined,
+  currentRoute: Route<string> | undefined,
 ): boolean {
+  if (route.name === 'Home') {
+    // The tabs have no focused route name until the driver first changes tab.
+    return (
+      currentRoute?.name === 'Tabs' &&
+      (getFocusedRouteNameFromRoute(currentRoute) ?? 'Home') === 'Home'
+    );
+  }
   const currentParams = new Map(Object.entries(currentRoute?.params ?? {}));
   return (
     route.name === currentRoute?.name &&
