@@ -57,7 +57,9 @@ export default defineConfig(({ mode }) => ({
     minify: false,
     rolldownOptions: {
       moduleTypes,
-      input: [`${import.meta.dirname}/preview/index.html`],
+      input: ['index.html', 'preview/index.html', 'controller/index.html'].map(
+        pagePath => `${import.meta.dirname}/${pagePath}`,
+      ),
     },
   },
   server: { host: '127.0.0.1', strictPort: true },

@@ -1,16 +1,11 @@
-import { deleteApp, initializeApp, type FirebaseApp } from 'firebase/app';
-import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
+import { deleteApp, type FirebaseApp } from 'firebase/app';
 import {
   connectFunctionsEmulator,
   getFunctions,
   httpsCallable,
   type Functions,
 } from 'firebase/functions';
-import { createFirebaseClients } from '../../src/core/firebase/firebase-clients';
-import { createFirestoreDatabase } from '../../src/core/firebase/firestore-database.adapter';
 import type { RemoteDatabase } from '../../src/core/interfaces/remote-database.interface';
-import { createRecordWrite } from '../../src/core/sync/document-write';
-import { createId } from '../../src/core/utils/id.util';
 import {
   FUNCTIONS_REGION,
   type CancelBookingInput,
@@ -23,14 +18,10 @@ import {
   CONTROLLER_PARTICIPANT_ID,
   getConversationId,
 } from '../../src/domain/conversation';
-import { getMessageCollection } from '../../src/domain/message';
-import { getReadReceiptCollection } from '../../src/domain/read-receipt';
 import type { Login } from '../emulators/controller-account';
-import {
-  connectToEmulators,
-  DEMO_FIREBASE_OPTIONS,
-} from '../emulators/emulator-clients';
 import { LOOPBACK_HOST, type Ports } from '../emulators/emulator-config';
+import { signInUser } from '../emulators/user-session';
+import { createMessageWrite, createReadReceiptWrite } from './message-writes';
 
 /** What the company's desktop can do, through the public contract only. */
 export class ControllerClient {
@@ -44,29 +35,13 @@ export class ControllerClient {
 
   static async signIn(
     ports: Ports,
-    { email, password }: Login,
+    login: Login,
     name: string,
   ): Promise<ControllerClient> {
-    const app = initializeApp(
-      DEMO_FIREBASE_OPTIONS,
-      `controller-${createId()}`,
-    );
-    const clients = createFirebaseClients(app, inMemoryPersistence);
+    const { app, database, userId } = await signInUser(ports, login, name);
     const functions = getFunctions(app, FUNCTIONS_REGION);
-    connectToEmulators(clients, LOOPBACK_HOST, ports);
     connectFunctionsEmulator(functions, LOOPBACK_HOST, ports.functions);
-    const { user } = await signInWithEmailAndPassword(
-      clients.auth,
-      email,
-      password,
-    );
-    return new ControllerClient(
-      app,
-      functions,
-      createFirestoreDatabase(clients),
-      user.uid,
-      name,
-    );
+    return new ControllerClient(app, functions, database, userId, name);
   }
 
   registerDriver(input: RegisterDriverInput): Promise<{ driverId: string }> {
@@ -94,29 +69,18 @@ export class ControllerClient {
       CONTROLLER_PARTICIPANT_ID,
       driverId,
     );
-    const write = createRecordWrite(getMessageCollection(conversationId), {
-      id: createId(),
-      conversationId,
-      senderId: this.userId,
-      senderName: this.name,
-      body,
-      sentAt: new Date(),
-    });
     await this.database.commitWrites([
-      { ...write, serverTimeField: 'receivedAt' },
+      createMessageWrite(this, conversationId, body),
     ]);
   }
 
   async markMessagesRead(driverId: string, readUntil: Date): Promise<void> {
-    const collection = getReadReceiptCollection(
-      getConversationId(CONTROLLER_PARTICIPANT_ID, driverId),
+    const conversationId = getConversationId(
+      CONTROLLER_PARTICIPANT_ID,
+      driverId,
     );
     await this.database.commitWrites([
-      createRecordWrite(collection, {
-        id: this.userId,
-        readUntil,
-        revision: readUntil.getTime(),
-      }),
+      createReadReceiptWrite(this.userId, conversationId, readUntil),
     ]);
   }
 
