@@ -84,9 +84,9 @@ it('captures a first journey without location or signal', async () => {
 
   await phone.setNetworkMode('offline');
   await phone.waitForText('No journeys yet');
-  await phone.page.evaluate('window.phone.location.coordinates = null');
+  await phone.page.evaluate("window.phone.location.grantedOnRequest = 'none'");
   await phone.pressButton('Register journey');
-  await phone.waitForText('Couldn’t find your location');
+  await phone.waitForText('Allow location');
   await captureScreen(phone, 'journey-edit-no-location');
 
   await phone.pressButton('Back');
@@ -125,5 +125,8 @@ it('captures long content and a refused deletion', async () => {
   });
   await phone.setNetworkMode('online');
   await phone.waitForText('This journey wasn’t deleted');
+  // A restart removes the toast for the new booking.
+  await phone.restartApp();
+  await phone.openTab('Journeys');
   await captureScreen(phone, 'journeys-failed');
 });

@@ -113,5 +113,5 @@ function JourneyAttribute({
 
 const styles = StyleSheet.create({
   day: { flexGrow: 1 },
-  attribute: { flexGrow: 1 },
+  attribute: { minWidth: '38%' },
 });

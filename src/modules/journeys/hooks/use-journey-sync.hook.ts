@@ -15,6 +15,7 @@ export function useJourneySync(): void {
   const session = useSession();
   const { logger } = useServices();
   const { status } = useListenerControls(getUpcomingJourneysQuery(session));
+  const canReachServer = status === 'loading' || status === 'live';
   // Until a deletion is sent, the server would return the deleted journey as the last one.
   const needsLastJourney = useRecordSelection(journeyCollection, journeys =>
     journeys.every(
@@ -29,10 +30,10 @@ export function useJourneySync(): void {
   }, [session, logger]);
 
   useEffect(() => {
-    if (needsLastJourney && status === 'live') {
+    if (needsLastJourney && canReachServer) {
       fetchLastJourney(session).catch(() => {
         // The effect runs again when the listener reconnects.
       });
     }
-  }, [session, needsLastJourney, status]);
+  }, [session, needsLastJourney, canReachServer]);
 }

@@ -13,8 +13,12 @@ export function useRegisterJourney(): Action {
   const navigation = useAppNavigation();
 
   return useAction(async () => {
+    // The second tap of a double tap can arrive while the edit screen slides in.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const position = await location.getCurrentPosition();
-    // Without focus, an earlier tap has opened its journey, or the driver left while waiting.
+    // A driver who left while waiting for the position is not interrupted.
     if (!navigation.isFocused()) {
       return;
     }

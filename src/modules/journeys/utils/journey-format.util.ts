@@ -1,18 +1,20 @@
 import type { Journey } from '../../../domain/journey';
-import { splitPlaceText } from '../../../domain/place';
+import { splitPlaceText, type Place } from '../../../domain/place';
 import type { RouteEnd } from '../../../shared/components/ui/route-summary.component';
 import {
   formatCount,
   formatWeight,
 } from '../../../shared/utils/number-format.util';
+import { getJourneyDetails } from './journey-details.util';
 
 export function getRouteEnds(journey: Journey): {
   origin: RouteEnd;
   destination: RouteEnd;
 } {
+  const { origin, destination } = getJourneyDetails(journey);
   return {
-    origin: getRouteEnd(journey.originText || 'No origin yet'),
-    destination: getRouteEnd(journey.destText || 'No destination yet'),
+    origin: getRouteEnd(origin, 'No origin yet'),
+    destination: getRouteEnd(destination, 'No destination yet'),
   };
 }
 
@@ -36,7 +38,11 @@ export function formatDeletionRefusal(references: string[]): string {
   return `This journey is linked to ${bookings}, which you’ve accepted. Message your controller if your plans have changed.`;
 }
 
-function getRouteEnd(placeText: string): RouteEnd {
-  const { name, area } = splitPlaceText(placeText);
+function getRouteEnd(place: Place, placeholder: string): RouteEnd {
+  // Typed text may end in a postcode, which the one-line subtitle would truncate.
+  if (place.coordinates === null) {
+    return { title: place.text || placeholder };
+  }
+  const { name, area } = splitPlaceText(place.text);
   return { title: name, subtitle: area };
 }

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { journeyCollection, type Journey } from '../../../../domain/journey';
-import { Banner } from '../../../../shared/components/feedback/banner.component';
 import { EmptyState } from '../../../../shared/components/feedback/empty-state.component';
 import { AppBar } from '../../../../shared/components/layout/app-bar.component';
 import {
@@ -20,6 +19,7 @@ import { useColors } from '../../../../shared/theme/theme';
 import { sizes } from '../../../../shared/theme/tokens';
 import { CapacityFields } from '../../components/capacity-fields.component';
 import { DepartureFields } from '../../components/departure-fields.component';
+import { LocationProblemBanner } from '../../components/location-problem-banner.component';
 import { PlaceField } from '../../components/place-field.component';
 import { PlaceSearch } from '../../components/place-search.component';
 import { VehicleField } from '../../components/vehicle-field.component';
@@ -86,15 +86,7 @@ function JourneyEditor({
       />
       <ScreenContent ref={viewModel.scrollViewRef}>
         {viewModel.isLocationUnavailable && (
-          <Banner
-            tone="warning"
-            icon="locate-outline"
-            message="Couldn’t find your location. Choose a starting point, or allow location."
-            action={{
-              label: 'Settings',
-              onPress: viewModel.openLocationSettings.run,
-            }}
-          />
+          <LocationProblemBanner onRetry={locateOrigin.run} />
         )}
         <PlaceField
           control={control}

@@ -32,7 +32,6 @@ interface JourneyEditViewModel {
   isLocationUnavailable: boolean;
   save: Action;
   locateOrigin: Action;
-  openLocationSettings: Action;
   openSearch: (fieldName: PlaceFieldName) => void;
   deleteJourney: () => void;
 }
@@ -42,7 +41,7 @@ export function useJourneyEditViewModel(
   isNew: boolean,
 ): JourneyEditViewModel {
   const session = useSession();
-  const { haptics, links, location } = useServices();
+  const { haptics, location } = useServices();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [searchFieldName, setSearchFieldName] = useState<PlaceFieldName | null>(
     null,
@@ -126,7 +125,6 @@ export function useJourneyEditViewModel(
     isLocationUnavailable,
     save,
     locateOrigin,
-    openLocationSettings: useAction(() => links.openSettings()),
     openSearch: setSearchFieldName,
     deleteJourney: () => deletion.run(journey),
   };

@@ -49,13 +49,19 @@ export function JourneysScreen(): ReactElement {
         initialNumToRender={INITIAL_CARD_COUNT}
         windowSize={RENDERED_SCREEN_COUNT}
         contentContainerStyle={contentStyle}
-        ListHeaderComponent={ConnectionBanner}
+        ListHeaderComponent={
+          <>
+            <ConnectionBanner />
+            <View />
+          </>
+        }
+        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
           <EmptyListState listener={viewModel.listener}>
             <EmptyState
               icon="trail-sign-outline"
               title="No journeys yet"
-              message="Tell your controller where you’re heading, so they can fill your empty space."
+              message="Say where you’re heading, so your controller can fill your empty space."
             >
               {registerButton}
             </EmptyState>
@@ -68,7 +74,7 @@ export function JourneysScreen(): ReactElement {
           />
         }
       />
-      {viewModel.journeys.length > 0 && (
+      {viewModel.hasFixedAction && (
         <View style={styles.action}>{registerButton}</View>
       )}
     </Screen>
@@ -76,6 +82,8 @@ export function JourneysScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Replaces the list's gap, which would remain without a banner, with one before the header's empty view.
+  header: { gap: spacing.md, marginBottom: -spacing.md },
   action: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,

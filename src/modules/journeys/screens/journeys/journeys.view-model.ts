@@ -9,6 +9,7 @@ import {
 } from '../../../../shared/hooks/use-listener.hook';
 import { useNow } from '../../../../shared/hooks/use-now.hook';
 import { useRecordSelection } from '../../../../shared/hooks/use-records.hook';
+import { useIsOnline } from '../../../../shared/hooks/use-sync.hook';
 import { useDeleteJourney } from '../../hooks/use-delete-journey.hook';
 import { useRegisterJourney } from '../../hooks/use-register-journey.hook';
 import { getUpcomingJourneysQuery } from '../../repositories/journey.repository';
@@ -21,6 +22,8 @@ interface JourneysViewModel {
   journeys: LocalJourney[];
   now: Date;
   listener: ListenerControls;
+  /** False while the empty state, which has its own Register button, is shown. */
+  hasFixedAction: boolean;
   registerJourney: Action;
   openJourney: (journey: Journey) => void;
   deleteJourney: (journey: Journey) => void;
@@ -30,12 +33,19 @@ export function useJourneysViewModel(): JourneysViewModel {
   const session = useSession();
   const navigation = useAppNavigation();
   const now = useNow();
+  const isOnline = useIsOnline();
+  const listener = useListenerControls(getUpcomingJourneysQuery(session));
+  const journeys = useRecordSelection(journeyCollection, records =>
+    selectUpcomingJourneys(records, now),
+  );
   return {
-    journeys: useRecordSelection(journeyCollection, journeys =>
-      selectUpcomingJourneys(journeys, now),
-    ),
+    journeys,
     now,
-    listener: useListenerControls(getUpcomingJourneysQuery(session)),
+    listener,
+    hasFixedAction:
+      journeys.length > 0 ||
+      listener.status === 'error' ||
+      (listener.status === 'loading' && isOnline),
     registerJourney: useRegisterJourney(),
     openJourney: useLatestCallback((journey: Journey) =>
       navigation.navigate('JourneyEdit', { journeyId: journey.id }),
