@@ -1,11 +1,13 @@
-import { StackActions } from '@react-navigation/native';
-import { useEffect } from 'react';
+import {
+  NavigationContainerRefContext,
+  StackActions,
+} from '@react-navigation/native';
+import { use, useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import type { PushMessage } from '../../../core/interfaces/push.interface';
 import { showToast } from '../../../shared/components/feedback/toast.component';
 import { useServices } from '../../../shared/context/services.context';
 import { useSession } from '../../../shared/context/session.context';
-import { useAppNavigation } from '../../../shared/hooks/use-app-navigation.hook';
 import {
   getNoticeRoute,
   isSameRoute,
@@ -16,19 +18,18 @@ import {
 export function useNotices(): void {
   const { push } = useServices();
   const { driverId } = useSession();
-  // Outside a screen this is the container, which lacks the stack's `push` and `popTo` methods.
-  const navigation = useAppNavigation();
+  const navigation = use(NavigationContainerRefContext);
 
   function isRouteOpen(route: NoticeRoute): boolean {
-    return isSameRoute(route, navigation.getState()?.routes.at(-1));
+    return isSameRoute(route, navigation?.getCurrentRoute());
   }
 
   const openNotice = useLatestCallback((message: PushMessage) => {
     const route = getNoticeRoute(message, driverId);
     if (route.name === 'Home') {
-      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
+      navigation?.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
     } else if (!isRouteOpen(route)) {
-      navigation.dispatch(StackActions.push(route.name, route.params));
+      navigation?.dispatch(StackActions.push(route.name, route.params));
     }
   });
 

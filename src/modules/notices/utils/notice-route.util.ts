@@ -1,13 +1,9 @@
-import {
-  getFocusedRouteNameFromRoute,
-  type Route,
-} from '@react-navigation/native';
 import type { PushMessage } from '../../../core/interfaces/push.interface';
 import { getParticipantIds } from '../../../domain/conversation';
 import type { RootStackParamList } from '../../../shared/routes';
 
 export type NoticeRoute =
-  | { name: 'Home' }
+  | { name: 'Home'; params?: undefined }
   | { name: 'Booking'; params: RootStackParamList['Booking'] }
   | { name: 'LoadAlert'; params: RootStackParamList['LoadAlert'] }
   | { name: 'Thread'; params: RootStackParamList['Thread'] };
@@ -40,19 +36,12 @@ export function getNoticeRoute(
 /** Ignores parameters that only `currentRoute` has, such as a thread's draft. */
 export function isSameRoute(
   route: NoticeRoute,
-  currentRoute: Route<string> | undefined,
+  currentRoute: { name: string; params?: object } | undefined,
 ): boolean {
-  if (route.name === 'Home') {
-    // The tabs have no focused route name until the driver first changes tab.
-    return (
-      currentRoute?.name === 'Tabs' &&
-      (getFocusedRouteNameFromRoute(currentRoute) ?? 'Home') === 'Home'
-    );
-  }
   const currentParams = new Map(Object.entries(currentRoute?.params ?? {}));
   return (
     route.name === currentRoute?.name &&
-    Object.entries(route.params).every(
+    Object.entries(route.params ?? {}).every(
       ([name, value]) => currentParams.get(name) === value,
     )
   );
