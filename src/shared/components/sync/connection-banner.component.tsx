@@ -1,8 +1,20 @@
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../hooks/use-app-navigation.hook';
-import { useIsOnline, useUnsentCounts } from '../../hooks/use-sync.hook';
+import {
+  useIsOnline,
+  useUnsentCounts,
+  useUnsentSelection,
+} from '../../hooks/use-sync.hook';
 import { formatCount } from '../../utils/number-format.util';
 import { Banner } from '../feedback/banner.component';
+
+/** For a list, whose header adds a gap even when it renders nothing. */
+export function useHasConnectionBanner(): boolean {
+  const hasFailedEntry = useUnsentSelection(entries =>
+    entries.some(entry => entry.state === 'failed'),
+  );
+  return !useIsOnline() || hasFailedEntry;
+}
 
 /** Appears while there is no signal or an update has failed, and opens the offline manager. */
 export function ConnectionBanner(): ReactElement | null {
