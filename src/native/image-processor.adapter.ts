@@ -10,6 +10,7 @@ export const nativeImageProcessor: ImageProcessor = {
   async encodeJpeg({ pixels, ...layout }, quality) {
     const image = await Images.loadFromRawPixelDataAsync({
       ...layout,
+      // `pixels` may be a view into a larger buffer.
       buffer: pixels.slice().buffer,
     });
     try {

@@ -8,8 +8,8 @@ export const UPLOAD_STATE_BADGES: Record<
 > = {
   sent: { label: 'Sent', icon: 'checkmark', tone: 'success' },
   waiting: { label: 'Not sent', icon: 'cloud-upload-outline', tone: 'warning' },
-  failed: { label: 'Failed', icon: 'alert', tone: 'danger' },
-  'file-missing': { label: 'Missing', icon: 'alert', tone: 'danger' },
+  failed: { label: 'Failed', icon: 'warning', tone: 'danger' },
+  'file-missing': { label: 'Missing', icon: 'warning', tone: 'danger' },
   'phone-only': {
     label: 'On this phone',
     icon: 'phone-portrait-outline',

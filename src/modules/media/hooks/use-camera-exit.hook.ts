@@ -9,6 +9,7 @@ import {
   showErrorToast,
   showToast,
 } from '../../../shared/components/feedback/toast.component';
+import { useServices } from '../../../shared/context/services.context';
 import { useSession } from '../../../shared/context/session.context';
 import { useAction } from '../../../shared/hooks/use-action.hook';
 import { useAppNavigation } from '../../../shared/hooks/use-app-navigation.hook';
@@ -30,6 +31,7 @@ export function useCameraExit({
   hasUnsavedPhoto,
   onBack,
 }: CameraExitOptions): void {
+  const { logger } = useServices();
   const session = useSession();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
@@ -41,7 +43,8 @@ export function useCameraExit({
       if (photoCount > 0) {
         showToast(`${formatCount(photoCount, 'photo')} added`);
       }
-    } catch {
+    } catch (error) {
+      logger.logError('Cannot queue the photo drafts', error);
       showErrorToast(
         'Your photos are on this phone but can’t be sent yet. Free some storage, then open the camera again.',
       );
@@ -59,8 +62,8 @@ export function useCameraExit({
         isDestructive: true,
       }));
     if (canExit) {
-      await submitDrafts();
       navigation.dispatch(action);
+      await submitDrafts();
     }
   });
   const runExit = useLatestCallback(exitCamera.run);

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../../../domain/duration';
 import { useServices } from '../../../shared/context/services.context';
 import { useSession } from '../../../shared/context/session.context';
 import { useForegroundEffect } from '../../../shared/hooks/use-foreground-effect.hook';
-import { pruneMedia } from '../repositories/media-pruning.repository';
+import { pruneMediaFiles } from '../repositories/media-pruning.repository';
 
 /** A file is written before its record. Only files that were listed this long ago are pruned, so no save is in progress. */
 export const PRUNING_DELAY_MS = MINUTE_MS;
@@ -25,7 +25,7 @@ export function useMediaPruning(): void {
       });
     const timer = setTimeout(() => {
       listing
-        .then(fileNames => pruneMedia(session, files, fileNames))
+        .then(fileNames => pruneMediaFiles(session, files, fileNames))
         .catch(error => logger.logError('Cannot prune the media files', error));
     }, PRUNING_DELAY_MS);
     return () => clearTimeout(timer);

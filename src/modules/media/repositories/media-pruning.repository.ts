@@ -1,13 +1,12 @@
 import type { FileSystem } from '../../../core/interfaces/file-system.interface';
 import type { DriverSession } from '../../../core/session/driver-session';
 import { getMediaPath } from '../../../core/utils/media-path.util';
-import { bookingCollection } from '../../../domain/booking';
 import { mediaItemCollection } from '../../../domain/media-item';
 import { podCollection } from '../../../domain/pod';
 import { photoDraftCollection } from './photo-draft.repository';
 
-/** Removes the sent media records of bookings that have left the phone, then those of `fileNames` that nothing refers to. */
-export async function pruneMedia(
+/** Removes those of `fileNames` that no record, draft or queue entry refers to. */
+export async function pruneMediaFiles(
   session: DriverSession,
   files: FileSystem,
   fileNames: string[],
@@ -16,25 +15,12 @@ export async function pruneMedia(
   if (session.quarantinedRecordCount > 0) {
     return;
   }
-  await removeOrphanedRecords(session);
   const referencedKeys = getReferencedKeys(session);
   for (const fileName of fileNames) {
     if (!referencedKeys.has(fileName)) {
       await files.remove(getMediaPath(session.driverId, fileName));
     }
   }
-}
-
-function removeOrphanedRecords({ records }: DriverSession): Promise<void> {
-  const orphanedIds = records
-    .getRecords(mediaItemCollection)
-    .filter(
-      item =>
-        item.syncState === 'synced' &&
-        records.getRecord(bookingCollection, item.bookingId) === null,
-    )
-    .map(item => item.id);
-  return records.removeRecords(mediaItemCollection, orphanedIds);
 }
 
 function getReferencedKeys({

@@ -2,23 +2,19 @@ import type { Point, Size } from '../../../domain/quadrilateral';
 
 export const MAGNIFIER_RADIUS = 56;
 
-/** The distance between the finger and the magnifier's rim. */
-export const FINGER_CLEARANCE = 48;
-
-const CENTRE_DISTANCE = MAGNIFIER_RADIUS + FINGER_CLEARANCE;
+// Both distances are measured from the magnifier's centre.
+const FINGER_DISTANCE = MAGNIFIER_RADIUS + 56;
+const EDGE_DISTANCE = MAGNIFIER_RADIUS + 8;
 
 /**
  * Returns the magnifier's centre within `bounds`: above the finger or, near the top edge,
- * beside it. It is never below, where the hand is.
+ * on the far side. It is never under the hand.
  */
 export function getMagnifierCentre(finger: Point, bounds: Size): Point {
-  const minX = MAGNIFIER_RADIUS;
-  const maxX = bounds.width - MAGNIFIER_RADIUS;
-  if (finger.y - CENTRE_DISTANCE >= MAGNIFIER_RADIUS) {
-    return {
-      x: Math.min(maxX, Math.max(minX, finger.x)),
-      y: finger.y - CENTRE_DISTANCE,
-    };
-  }
-  return { x: finger.x < bounds.width / 2 ? maxX : minX, y: MAGNIFIER_RADIUS };
+  const minX = EDGE_DISTANCE;
+  const maxX = bounds.width - EDGE_DISTANCE;
+  const y = finger.y - FINGER_DISTANCE;
+  return y >= EDGE_DISTANCE
+    ? { x: Math.min(maxX, Math.max(minX, finger.x)), y }
+    : { x: finger.x < bounds.width / 2 ? maxX : minX, y: EDGE_DISTANCE };
 }

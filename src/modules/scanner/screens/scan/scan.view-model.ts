@@ -1,4 +1,3 @@
-import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import type { DocumentCameraHandle } from '../../../../core/interfaces/camera.interface';
 import type { MediaItem } from '../../../../domain/media-item';
@@ -50,7 +49,6 @@ export function useScanViewModel(target: MediaTarget): ScanViewModel {
   const { files, haptics, imageProcessor } = useServices();
   const session = useSession();
   const navigation = useAppNavigation();
-  const { key: routeKey } = useRoute();
   const items = useBookingMedia(target.bookingId);
   const camera = useCameraSession<DocumentCameraHandle>();
   const [scan, setScan] = useState<UnsavedScan | null>(null);
@@ -62,28 +60,30 @@ export function useScanViewModel(target: MediaTarget): ScanViewModel {
     setScan({ item, source, corners: source.detectedCorners ?? INSET_CORNERS });
   });
 
-  const closeScreen = useDiscardGuard(scan !== null || capturePage.isRunning, {
-    title: 'Discard this scan?',
-    message: 'It hasn’t been saved to the booking.',
-  });
-
   const saveScan = useAction(async ({ item, source, corners }: UnsavedScan) => {
     setCropPercentage(0);
     const page = await cropPage(source.image, corners, fraction =>
       setCropPercentage(Math.round(fraction * 100)),
     );
     const jpegBytes = await imageProcessor.encodeJpeg(page, JPEG_QUALITY);
-    const isDiscarded = navigation
-      .getState()
-      .routes.every(({ key }) => key !== routeKey);
-    if (isDiscarded) {
-      return;
-    }
     await addMediaItem(session, files, item, jpegBytes);
     haptics.playEffect('success');
     showToast('Scan added');
-    closeScreen();
+    if (navigation.isFocused()) {
+      closeScreen();
+    } else {
+      setScan(null);
+    }
   });
+
+  // A save that has started continues after the screen closes.
+  const closeScreen = useDiscardGuard(
+    capturePage.isRunning || (scan !== null && !saveScan.isRunning),
+    {
+      title: 'Discard this scan?',
+      message: 'It hasn’t been saved to the booking.',
+    },
+  );
 
   return {
     camera,
