@@ -28,7 +28,8 @@ export const ConversationRow = memo(function ConversationRow({
   const hasUnread = unreadCount > 0;
   const preview = getPreview(summary).replace(/\s+/g, ' ');
   const status = getStatus(summary, useNow());
-  const unreadLabel = hasUnread && `${formatBadgeCount({ count: unreadCount })} unread`;
+  const unreadLabel =
+    hasUnread && `${formatBadgeCount({ count: unreadCount })} unread`;
   return (
     <Touchable
       aria-label={[participant.name, unreadLabel, preview, status.label]
