@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import type { AuthProblem } from '../../../../core/errors';
@@ -24,7 +24,7 @@ export function useResetPasswordViewModel(
   const { auth } = useServices();
   const [recipientEmail, setRecipientEmail] = useState<string | null>(null);
   const form = useForm({
-    resolver: valibotResolver(resetPasswordSchema),
+    resolver: standardSchemaResolver(resetPasswordSchema),
     defaultValues: { email: initialEmail },
   });
   const { action, problem } = useAuthAction(

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import type { AuthProblem } from '../../../../core/errors';
@@ -25,7 +25,7 @@ export function useSignInViewModel(): SignInViewModel {
   const sessionState = useSessionState();
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const form = useForm({
-    resolver: valibotResolver(signInSchema),
+    resolver: standardSchemaResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
   const { action, problem } = useAuthAction(

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useRef, useState, type Ref } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -50,7 +50,7 @@ export function useJourneyEditViewModel(
     isNew && journey.originText === '',
   );
   const form = useForm({
-    resolver: valibotResolver(journeyFormSchema),
+    resolver: standardSchemaResolver(journeyFormSchema),
     defaultValues: getJourneyFormValues(journey),
     // Otherwise the resolver skips the place rules while another field is invalid.
     criteriaMode: 'all',

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useCallback, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -13,7 +13,6 @@ import {
 import { useDiscardGuard } from '../../../../shared/hooks/use-discard-guard.hook';
 import type { RootStackParamList } from '../../../../shared/routes';
 import { useBooking } from '../../../bookings/hooks/use-bookings.hook';
-import { getStop } from '../../../bookings/utils/local-booking.util';
 import { recordSignature } from '../../repositories/pod.repository';
 import type { Segment } from '../../utils/signature-path.util';
 import { createSignatureSvg, hasStroke } from '../../utils/signature.util';
@@ -45,17 +44,18 @@ export function useSignatureViewModel({
   const session = useSession();
   const { files, haptics } = useServices();
   const booking = useBooking(bookingId);
-  const stop = booking && getStop(booking, stopId);
+  const stop = booking?.stops.find(({ id }) => id === stopId);
   const [segments, setSegments] = useState<readonly Segment[]>([]);
   const [areRemarksVisible, setAreRemarksVisible] = useState(false);
   const { control, handleSubmit, setValue } = useForm({
-    resolver: valibotResolver(signatureFormSchema),
+    resolver: standardSchemaResolver(signatureFormSchema),
     defaultValues: { signerName: '', caption: '' },
   });
   const [signerName, caption] = useWatch({
     control,
     name: ['signerName', 'caption'],
   });
+  const isCancelled = booking?.status === 'cancelled';
   const isSigned = hasStroke(segments);
   const hasName = signerName.trim().length >= MIN_SIGNER_NAME_LENGTH;
 
@@ -86,15 +86,18 @@ export function useSignatureViewModel({
   }, []);
 
   return {
-    subtitle: stop ? `${booking.reference} · ${getStopName(stop)}` : undefined,
-    isCancelled: booking?.status === 'cancelled',
+    subtitle:
+      booking && stop
+        ? `${booking.reference} · ${getStopName(stop)}`
+        : undefined,
+    isCancelled,
     control,
     segments,
     padHint:
       isSigned && !hasName ? 'Now add the printed name' : 'Sign above the line',
     isNameEmpty: signerName === '',
     areRemarksVisible,
-    canAccept: isSigned && hasName,
+    canAccept: isSigned && hasName && !isCancelled,
     acceptSignature,
     addSegment,
     clearSignature: () => setSegments([]),
