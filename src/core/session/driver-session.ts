@@ -47,6 +47,7 @@ export class DriverSession {
   private readonly storage: RecordStorage;
   private readonly context: SyncContext;
   private subscriptions: Unsubscribe[] = [];
+  private isClosed = false;
 
   constructor(
     private readonly services: SyncServices,
@@ -59,8 +60,9 @@ export class DriverSession {
       driverId,
       services,
       changes: this.changes,
-      documents: new DocumentStore(this.storage, this.changes),
+      documents: new DocumentStore(this.storage, this.changes, services.logger),
       outbox: new Outbox(this.storage, this.changes),
+      verifyCredentials: () => this.verifyCredentials(),
       verifyAccount: () => this.verifyAccount(),
     };
     this.records = new LocalRecords(this.context);
@@ -86,6 +88,8 @@ export class DriverSession {
         this.handleDriverChange(),
       ),
     ];
+    // The last process may have ended between storing an account problem and acting on it.
+    this.handleDriverChange();
     void this.queue.replay();
   }
 
@@ -105,6 +109,7 @@ export class DriverSession {
   }
 
   async close(): Promise<void> {
+    this.isClosed = true;
     this.subscriptions.forEach(unsubscribe => unsubscribe());
     this.queue.stop();
     this.mirror.stop();
@@ -133,20 +138,30 @@ export class DriverSession {
     }
   }
 
-  private async verifyAccount(): Promise<void> {
-    const problem = await this.fetchAuthProblem();
-    if (problem !== null) {
-      this.onAuthProblem(problem);
-      throw new AuthError(problem);
+  private async verifyCredentials(): Promise<void> {
+    const userId = await withTimeout(this.services.auth.getUserId());
+    if (this.isClosed) {
+      throw new Error(`The session of driver ${this.driverId} is closed`);
+    }
+    if (userId !== this.driverId) {
+      this.throwAuthProblem('session-expired');
     }
   }
 
-  private async fetchAuthProblem(): Promise<AuthProblem | null> {
-    const { auth, database } = this.services;
-    if ((await withTimeout(auth.getUserId())) !== this.driverId) {
-      return 'session-expired';
+  private async verifyAccount(): Promise<void> {
+    await this.verifyCredentials();
+    const document = await fetchDriverDocument(
+      this.services.database,
+      this.driverId,
+    );
+    const problem = getAccountProblem(document?.fields ?? null);
+    if (problem !== null) {
+      this.throwAuthProblem(problem);
     }
-    const document = await fetchDriverDocument(database, this.driverId);
-    return getAccountProblem(document?.fields ?? null);
+  }
+
+  private throwAuthProblem(problem: AuthProblem): never {
+    this.onAuthProblem(problem);
+    throw new AuthError(problem);
   }
 }

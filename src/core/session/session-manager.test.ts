@@ -1,10 +1,16 @@
-import { buildBooking, DRIVER_ID } from '../../../test/support/builders';
+import {
+  buildBooking,
+  buildDriver,
+  DRIVER_ID,
+  omitId,
+} from '../../../test/support/builders';
 import {
   buildMilestoneDraft,
   enqueuePhoto,
 } from '../../../test/support/entry-drafts';
 import { openTestSession } from '../../../test/support/test-session';
 import { bookingCollection } from '../../domain/booking';
+import { encodeRecord } from '../storage/record-codec';
 
 let fixture;
 
@@ -65,6 +71,45 @@ it('ends the session when Firebase Auth loses the user', async () => {
   });
 });
 
+it('sends nothing if Firebase Auth holds another user at launch', async () => {
+  await fixture.session.close();
+  await fixture.services.auth.signIn('driver-2@example.com');
+  fixture.network.setMode('online');
+
+  await fixture.restartProcess();
+  await fixture.sessions.restoreSession();
+
+  expect(fixture.database.commits).toEqual([]);
+});
+
+it('ends the session at launch if the stored driver record is not approved', async () => {
+  fixture.storage.textByKey.set(
+    `v1/drivers/${DRIVER_ID}/documents/drivers/${DRIVER_ID}`,
+    encodeRecord({
+      fields: omitId(buildDriver({ approved: false })),
+      acknowledgedWrites: [],
+    }),
+  );
+
+  await fixture.restartProcess();
+  await fixture.sessions.restoreSession();
+
+  expect(fixture.sessions.getState().problem).toBe('not-approved');
+});
+
+it('does not restore a sign-in that failed', async () => {
+  await fixture.sessions.signOut();
+  fixture.network.setMode('online');
+  jest
+    .spyOn(fixture.storage, 'getMany')
+    .mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+  await expect(fixture.signIn()).rejects.toThrow('SQLITE_IOERR');
+
+  await fixture.restartProcess();
+
+  expect(fixture.sessions.getState().status).toBe('signed-out');
+});
+
 it('refuses an account that has no driver document', async () => {
   await fixture.sessions.signOut();
   fixture.network.setMode('online');
@@ -74,15 +119,40 @@ it('refuses an account that has no driver document', async () => {
   ).rejects.toMatchObject({ problem: 'not-registered' });
 });
 
-it('leaves no record or file on the phone after a deletion request', async () => {
-  await enqueuePhoto(fixture);
+describe('after a deletion request', () => {
+  function getStoredNames() {
+    return [
+      ...fixture.storage.textByKey.keys(),
+      ...fixture.files.bytesByPath.keys(),
+    ];
+  }
 
-  await fixture.sessions.signOut('deletion-requested');
+  beforeEach(() => enqueuePhoto(fixture));
 
-  expect([
-    ...fixture.storage.textByKey.keys(),
-    ...fixture.files.bytesByPath.keys(),
-  ]).toEqual([]);
+  it('leaves no record or file on the phone', async () => {
+    await fixture.sessions.signOut('deletion-requested');
+
+    expect(getStoredNames()).toEqual([]);
+  });
+
+  it('erases a phone whose disk is full', async () => {
+    fixture.logger.logError.mockImplementation();
+    fixture.storage.isFull = true;
+
+    await fixture.sessions.signOut('deletion-requested');
+
+    expect(getStoredNames()).toEqual([]);
+  });
+
+  it('finishes an interrupted erasure at the next launch', async () => {
+    fixture.logger.logError.mockImplementation();
+    jest.spyOn(fixture.files, 'remove').mockRejectedValueOnce(new Error('EIO'));
+    await fixture.sessions.signOut('deletion-requested');
+
+    await fixture.restartProcess();
+
+    expect(getStoredNames()).toEqual([]);
+  });
 });
 
 describe('with an unreadable stored record', () => {
@@ -114,6 +184,20 @@ describe('with an unreadable stored record', () => {
       expect.stringContaining('/quarantine/outbox/damaged/'),
       JSON.stringify(UNREADABLE_TEXT),
     ]);
+  });
+
+  it('keeps its text if the disk is full at launch and its key is written later', async () => {
+    fixture.storage.isFull = true;
+    await fixture.restartProcess();
+    fixture.storage.isFull = false;
+
+    await fixture.session.queue.enqueue(() => [
+      { ...buildMilestoneDraft(), id: 'damaged' },
+    ]);
+
+    expect([...fixture.storage.textByKey.values()]).toContain(
+      JSON.stringify(UNREADABLE_TEXT),
+    );
   });
 
   it('reports it once, however many launches follow', async () => {

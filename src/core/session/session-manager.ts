@@ -13,6 +13,8 @@ import { DriverSession, eraseDriverData } from './driver-session';
 
 const SESSION_TABLE = 'session';
 const SESSION_ID = 'current';
+/** Holds the id of each driver whose data is being erased, so that a launch can finish an interrupted erasure. */
+const ERASURE_TABLE = 'erasures';
 
 const storedSessionSchema = v.object({
   driverId: v.string(),
@@ -66,10 +68,16 @@ export class SessionManager {
     await this.mutex.runExclusive(async () => {
       await this.getSession()?.close();
       const storedSession = { driverId: driverDocument.id, email };
-      await this.storage.writeRecords(SESSION_TABLE, [
-        [SESSION_ID, storedSession],
-      ]);
-      await this.openSession(storedSession, driverDocument);
+      try {
+        await this.storage.writeRecords(SESSION_TABLE, [
+          [SESSION_ID, storedSession],
+        ]);
+        await this.openSession(storedSession, driverDocument);
+      } catch (error) {
+        // Otherwise the next launch would open a session that the driver saw fail.
+        await this.forgetAccount(storedSession.driverId, null);
+        throw error;
+      }
     });
   }
 
@@ -87,6 +95,7 @@ export class SessionManager {
 
   private async openStoredSession(): Promise<void> {
     try {
+      await this.finishErasures();
       const storedSessions = await this.storage.readTable(
         SESSION_TABLE,
         storedSessionSchema,
@@ -100,6 +109,13 @@ export class SessionManager {
     } catch (error) {
       this.services.logger.logError('Cannot open the stored session', error);
       this.setState({ status: 'storage-unreadable' });
+    }
+  }
+
+  private async finishErasures(): Promise<void> {
+    const erasures = await this.storage.readTable(ERASURE_TABLE, v.unknown());
+    for (const driverId of erasures.keys()) {
+      await this.eraseDriver(driverId);
     }
   }
 
@@ -159,24 +175,43 @@ export class SessionManager {
     driverId: string,
     problem: AuthProblem | null,
   ): Promise<void> {
-    const { auth, logger } = this.services;
+    const shouldErase = problem === 'deletion-requested';
     // Not awaited: on a stalled connection it waits for Firebase Auth to start.
-    auth
-      .signOut()
-      .catch(error =>
-        logger.logError('Cannot sign out of Firebase Auth', error),
-      );
-    try {
-      if (problem === 'deletion-requested') {
-        await eraseDriverData(this.services, driverId);
-      }
-      await this.storage.removeRecords(SESSION_TABLE, [SESSION_ID]);
-    } catch (error) {
-      logger.logError(
-        `Cannot remove the stored session of driver ${driverId}`,
-        error,
+    void this.logFailure('Cannot sign out of Firebase Auth', () =>
+      this.services.auth.signOut(),
+    );
+    if (shouldErase) {
+      await this.logFailure(
+        `Cannot record the erasure of driver ${driverId}`,
+        () => this.storage.writeRecords(ERASURE_TABLE, [[driverId, {}]]),
       );
     }
+    await this.logFailure(
+      `Cannot remove the stored session of driver ${driverId}`,
+      () => this.storage.removeRecords(SESSION_TABLE, [SESSION_ID]),
+    );
+    if (shouldErase) {
+      await this.eraseDriver(driverId);
+    }
+  }
+
+  private eraseDriver(driverId: string): Promise<void> {
+    return this.logFailure(
+      `Cannot erase the data of driver ${driverId}`,
+      async () => {
+        await eraseDriverData(this.services, driverId);
+        await this.storage.removeRecords(ERASURE_TABLE, [driverId]);
+      },
+    );
+  }
+
+  private logFailure(
+    message: string,
+    runStep: () => Promise<void>,
+  ): Promise<void> {
+    return runStep().catch(error =>
+      this.services.logger.logError(message, error),
+    );
   }
 
   private setState(state: SessionState): void {

@@ -1,5 +1,8 @@
 import * as v from 'valibot';
 
+/** Firestore cannot send an invalid `Date`, so an entry that held one would block its queue. */
+const validDateSchema = v.date();
+
 /** Returns JSON in which each `Date` is `{ "$date": epochMilliseconds }`. */
 export function encodeRecord(record: unknown): string {
   return JSON.stringify(
@@ -7,7 +10,9 @@ export function encodeRecord(record: unknown): string {
     function (this: Record<string, unknown>, key, value: unknown) {
       // `value` has already been through `Date.prototype.toJSON`.
       const original = this[key];
-      return original instanceof Date ? { $date: original.getTime() } : value;
+      return original instanceof Date
+        ? { $date: v.parse(validDateSchema, original).getTime() }
+        : value;
     },
   );
 }
@@ -22,6 +27,6 @@ export function decodeRecord<TRecord>(
 
 function reviveDate(_key: string, value: unknown): unknown {
   return typeof value === 'object' && value !== null && '$date' in value
-    ? new Date(Number(value.$date))
+    ? v.parse(validDateSchema, new Date(Number(value.$date)))
     : value;
 }

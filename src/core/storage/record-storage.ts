@@ -15,6 +15,11 @@ export class RecordStorage {
   // AsyncStorage does not order concurrent calls.
   private readonly mutex = new Mutex();
   private readonly keyPrefix: string;
+  /** Unreadable records that could not be quarantined yet, with the item that quarantines each. */
+  private readonly quarantineItemByKey = new Map<
+    string,
+    Record<string, string>
+  >();
   private isClosed = false;
 
   constructor(
@@ -57,7 +62,9 @@ export class RecordStorage {
   ): Promise<void> {
     const textByKey: Record<string, string> = {};
     for (const [id, record] of records) {
-      textByKey[this.getKey(table, id)] = encodeRecord(record);
+      const key = this.getKey(table, id);
+      textByKey[key] = encodeRecord(record);
+      Object.assign(textByKey, this.quarantineItemByKey.get(key));
     }
     return this.runWrite(`Writing to ${table}`, () =>
       this.services.storage.setMany(textByKey),
@@ -93,13 +100,15 @@ export class RecordStorage {
     id: string,
     text: string,
   ): Promise<void> {
+    const quarantineId = `${table}/${id}/${Date.now()}`;
     try {
-      await this.writeRecords(QUARANTINE_TABLE, [
-        [`${table}/${id}/${Date.now()}`, text],
-      ]);
+      await this.writeRecords(QUARANTINE_TABLE, [[quarantineId, text]]);
       await this.removeRecords(table, [id]);
     } catch (error) {
-      // The readable records still open on a full disk; the next launch tries again.
+      // The readable records still open on a full disk. The next launch, or a write to this key, tries again.
+      this.quarantineItemByKey.set(this.getKey(table, id), {
+        [this.getKey(QUARANTINE_TABLE, quarantineId)]: encodeRecord(text),
+      });
       this.services.logger.logError(`Cannot quarantine ${table}/${id}`, error);
     }
   }

@@ -1,6 +1,9 @@
 import isDeepEqual from 'fast-deep-equal';
 import * as v from 'valibot';
+import { bookingCollection } from '../../domain/booking';
+import { driverCollection } from '../../domain/driver';
 import { locationFixCollection } from '../../domain/location-fix';
+import type { Logger } from '../interfaces/logger.interface';
 import type {
   DocumentFields,
   DocumentWrite,
@@ -16,6 +19,9 @@ import {
 import { documentFieldsSchema } from './queue-entry';
 
 const TABLE = 'documents';
+
+/** The driver cannot work without these records, so a malformed copy does not replace a valid one. */
+const ESSENTIAL_COLLECTIONS = [driverCollection, bookingCollection];
 
 const storedDocumentSchema = v.object({
   /** The last copy read from the server. */
@@ -41,10 +47,13 @@ export class DocumentStore {
     string,
     Map<string, StoredDocument>
   >();
+  /** The documents whose last write failed, and which are therefore only in memory. */
+  private readonly unsavedPaths = new Set<string>();
 
   constructor(
     private readonly storage: RecordStorage,
     private readonly changes: ChangeEmitter,
+    private readonly logger: Logger,
   ) {}
 
   async loadDocuments(): Promise<void> {
@@ -102,6 +111,20 @@ export class DocumentStore {
     return this.saveAll(documentByPath);
   }
 
+  /** Repeats the writes that have failed, for example on a disk that was full. */
+  async flushUnsavedDocuments(): Promise<void> {
+    const documentByPath = new Map<string, StoredDocument>();
+    for (const path of this.unsavedPaths) {
+      const document = this.getDocument(path);
+      if (document) {
+        documentByPath.set(path, document);
+      }
+    }
+    if (documentByPath.size > 0) {
+      await this.writeToDisk(documentByPath);
+    }
+  }
+
   async removeDocuments(collectionPath: string, ids: string[]): Promise<void> {
     if (ids.length === 0) {
       return;
@@ -125,16 +148,22 @@ export class DocumentStore {
   ): Promise<void> {
     const documentByPath = new Map<string, StoredDocument>();
     for (const { id, fields } of documents) {
-      const stored =
-        this.getCollection(collectionPath).get(id) ?? EMPTY_DOCUMENT;
+      const path = `${collectionPath}/${id}`;
+      const stored = this.getDocument(path) ?? EMPTY_DOCUMENT;
       const acknowledgedWrites = stored.acknowledgedWrites.filter(write =>
         shouldKeepWrite(fields, write),
       );
-      if (!isDeepEqual(stored, { fields, acknowledgedWrites })) {
-        documentByPath.set(`${collectionPath}/${id}`, {
-          fields,
-          acknowledgedWrites,
-        });
+      const document = { fields, acknowledgedWrites };
+      if (isDeepEqual(stored, document) && !this.unsavedPaths.has(path)) {
+        continue;
+      }
+      if (isEssentialRecordLost(path, stored.fields, fields)) {
+        this.logger.logError(
+          `Document ${path} has invalid fields`,
+          'The stored copy is kept',
+        );
+      } else {
+        documentByPath.set(path, document);
       }
     }
     return this.saveAll(documentByPath);
@@ -147,9 +176,22 @@ export class DocumentStore {
       return;
     }
     // Requested first, so that writes made by change handlers reach the disk after this one.
-    const write = this.storage.writeRecords(TABLE, documentByPath);
+    const write = this.writeToDisk(documentByPath);
     this.setInMemory(documentByPath);
     await write;
+  }
+
+  private async writeToDisk(
+    documentByPath: Map<string, StoredDocument>,
+  ): Promise<void> {
+    const paths = [...documentByPath.keys()];
+    try {
+      await this.storage.writeRecords(TABLE, documentByPath);
+      paths.forEach(path => this.unsavedPaths.delete(path));
+    } catch (error) {
+      paths.forEach(path => this.unsavedPaths.add(path));
+      throw error;
+    }
   }
 
   private setInMemory(documentByPath: Map<string, StoredDocument>): void {
@@ -169,4 +211,18 @@ export class DocumentStore {
     this.documentsByCollection.set(collectionPath, documents);
     return documents;
   }
+}
+
+function isEssentialRecordLost(
+  path: string,
+  storedFields: DocumentFields,
+  newFields: DocumentFields,
+): boolean {
+  const { collectionPath, id } = splitDocumentPath(path);
+  return ESSENTIAL_COLLECTIONS.some(
+    collection =>
+      collection.path === collectionPath &&
+      !v.is(collection.schema, { ...newFields, id }) &&
+      v.is(collection.schema, { ...storedFields, id }),
+  );
 }

@@ -57,6 +57,18 @@ export function isWriteApplied(
   );
 }
 
+/** Returns whether a revision or the `updatedAt` of `fields` precedes that of `otherFields`. */
+export function isOlderCopy(
+  fields: DocumentFields,
+  otherFields: DocumentFields,
+): boolean {
+  return Object.keys(fields).some(
+    name =>
+      (name === 'updatedAt' || REVISION_FIELD_PATTERN.test(name)) &&
+      Number(fields[name]) < Number(otherFields[name]),
+  );
+}
+
 /** Merges a write into a document unless the document already supersedes it. */
 export function applyWrite(
   documentFields: DocumentFields,

@@ -28,6 +28,14 @@ async function startListener(query) {
   return listener;
 }
 
+async function startManualListener(query) {
+  const listenToQuery = jest
+    .spyOn(fixture.database, 'listenToQuery')
+    .mockReturnValue(() => {});
+  await startListener(query);
+  return listenToQuery.mock.lastCall[1];
+}
+
 function putAlerts(...numbers) {
   fixture.database.putRecords(
     loadAlertCollection,
@@ -123,14 +131,6 @@ it('restarts a failed listener when sync resumes', async () => {
 });
 
 describe('a snapshot older than an acknowledged write', () => {
-  async function startManualListener(query) {
-    const listenToQuery = jest
-      .spyOn(fixture.database, 'listenToQuery')
-      .mockReturnValue(() => {});
-    await startListener(query);
-    return listenToQuery.mock.lastCall[1];
-  }
-
   it('does not remove a milestone', async () => {
     const observer = await startManualListener({
       collectionPath: 'milestoneEvents',
@@ -157,6 +157,30 @@ describe('a snapshot older than an acknowledged write', () => {
 
     expect(getLocalAlert().status).toBe('saved');
   });
+});
+
+it('does not let a snapshot undo a direct read that overtook it', async () => {
+  putAlerts(1);
+  const olderResult = await fixture.database.getDocuments(ALL_ALERTS);
+  const observer = await startManualListener(ALL_ALERTS);
+  await fixture.downloadRecords(loadAlertCollection, [
+    buildLoadAlert({ status: 'saved', revision: 5 }),
+  ]);
+
+  observer.onSnapshot(olderResult);
+
+  expect(getLocalAlert().status).toBe('saved');
+});
+
+it('accepts a lower revision once a direct read confirms it', async () => {
+  await fixture.downloadRecords(loadAlertCollection, [
+    buildLoadAlert({ status: 'saved', revision: 5 }),
+  ]);
+  putAlerts(1);
+
+  await startListener(ALL_ALERTS);
+
+  expect(getLocalAlert().status).toBe('new');
 });
 
 it('lets a later revision replace an acknowledged write', async () => {

@@ -4,7 +4,7 @@ import type {
 } from '../interfaces/remote-database.interface';
 import type { Unsubscribe } from '../interfaces/subscription.interface';
 import { getKnownFields } from './document-store';
-import { splitDocumentPath } from './document-write';
+import { isOlderCopy, splitDocumentPath } from './document-write';
 import { isBeyondPage, matchesFilters } from './query-matching';
 import { fetchDocument, fetchDocuments } from './remote-reads';
 import type { SyncContext } from './sync-context';
@@ -100,9 +100,7 @@ export class QueryListener {
     const isContiguous = documents.some(({ id }) => this.snapshotIds.has(id));
     const lastDocument = this.getLastOfFullPage(documents);
     this.snapshotIds = new Set(documents.map(({ id }) => id));
-    this.logStorageFailure(
-      this.context.documents.saveSnapshot(this.query.collectionPath, documents),
-    );
+    this.saveSnapshot(documents);
 
     const { missingIds, beyondPageIds } = this.findAbsentIds(lastDocument);
     missingIds.forEach(id => void this.refreshDocument(id));
@@ -111,6 +109,24 @@ export class QueryListener {
       this.setCursor(lastDocument);
     }
     this.setState({ status: 'live' });
+  }
+
+  /** A direct read can overtake a snapshot, so a document that looks older than its stored copy is read again. */
+  private saveSnapshot(documents: RemoteDocument[]): void {
+    const { collectionPath } = this.query;
+    const storedDocuments = this.context.documents.getDocuments(collectionPath);
+    const currentDocuments: RemoteDocument[] = [];
+    for (const document of documents) {
+      const stored = storedDocuments.get(document.id);
+      if (stored && isOlderCopy(document.fields, stored.fields)) {
+        void this.refreshDocument(document.id);
+      } else {
+        currentDocuments.push(document);
+      }
+    }
+    this.logStorageFailure(
+      this.context.documents.saveSnapshot(collectionPath, currentDocuments),
+    );
   }
 
   private handleError(error: unknown): void {

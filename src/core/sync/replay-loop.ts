@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '../../domain/duration';
+import { StorageError } from '../errors';
 
 const MIN_BACKOFF_MS = 2 * SECOND_MS;
 const MAX_BACKOFF_MS = MINUTE_MS;
@@ -13,6 +14,9 @@ export type StepResult =
  * Only the backoff uses a timer, so replay finishes while Android has paused timers.
  */
 export class ReplayLoop {
+  /** Why the last step rejected, or null if it did not. */
+  failure: 'network' | 'storage' | null = null;
+
   private activeRun: Promise<void> | null = null;
   private isRunRequested = false;
   private isStopped = false;
@@ -21,13 +25,8 @@ export class ReplayLoop {
 
   constructor(
     private readonly runStep: () => Promise<StepResult>,
-    private readonly onFailingChange: () => void,
+    private readonly onFailureChange: () => void,
   ) {}
-
-  /** Whether the last step rejected. */
-  get isFailing(): boolean {
-    return this.failureCount > 0;
-  }
 
   /** Resolves when nothing more can be sent for now. Never rejects. */
   run(): Promise<void> {
@@ -59,15 +58,15 @@ export class ReplayLoop {
     try {
       while (!this.isStopped) {
         const result = await this.runStep();
-        this.setFailureCount(0);
+        this.setFailure(null);
         if (result.status !== 'progressed') {
           return result.status === 'waiting' ? result.delayMs : null;
         }
       }
       return null;
-    } catch {
+    } catch (error) {
       // Network, storage and account errors all leave the entries queued.
-      this.setFailureCount(this.failureCount + 1);
+      this.setFailure(error instanceof StorageError ? 'storage' : 'network');
       return Math.min(
         MIN_BACKOFF_MS * 2 ** (this.failureCount - 1),
         MAX_BACKOFF_MS,
@@ -75,11 +74,11 @@ export class ReplayLoop {
     }
   }
 
-  private setFailureCount(failureCount: number): void {
-    const wasFailing = this.isFailing;
-    this.failureCount = failureCount;
-    if (this.isFailing !== wasFailing) {
-      this.onFailingChange();
+  private setFailure(failure: ReplayLoop['failure']): void {
+    this.failureCount = failure === null ? 0 : this.failureCount + 1;
+    if (this.failure !== failure) {
+      this.failure = failure;
+      this.onFailureChange();
     }
   }
 }

@@ -10,6 +10,8 @@ export interface SyncContext {
   changes: ChangeEmitter;
   documents: DocumentStore;
   outbox: Outbox;
+  /** Rejects if the session has ended or Firebase Auth holds another user. Makes no request. */
+  verifyCredentials: () => Promise<void>;
   /** Asks the server whether the account is usable. If it is not, ends the session and rejects. */
   verifyAccount: () => Promise<void>;
 }

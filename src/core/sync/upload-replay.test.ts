@@ -79,6 +79,18 @@ it('consumes no retry while offline', async () => {
   });
 });
 
+it('consumes no retry on a network that is connected but passes no traffic', async () => {
+  fixture.network.setMode('stalled');
+  jest
+    .spyOn(fixture.mediaStore, 'upload')
+    .mockRejectedValue(new Error('Request timed out'));
+  await enqueuePhoto(fixture);
+
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(getLocalPhoto().queueEntry.failedAttemptCount).toBe(0);
+});
+
 it('fails a refused upload without retrying', async () => {
   fixture.mediaStore.behaviour = 'refuse';
 

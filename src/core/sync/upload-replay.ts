@@ -43,6 +43,7 @@ async function uploadEntry(
     return outbox.markFailed(entry, 'file-missing');
   }
 
+  await context.verifyCredentials();
   const wasOnline = services.connectivity.isOnline();
   try {
     await services.mediaStore.upload({
@@ -56,11 +57,13 @@ async function uploadEntry(
       await context.verifyAccount();
       return outbox.markFailed(entry, 'refused');
     }
-    if (wasOnline && services.connectivity.isOnline()) {
-      return scheduleRetry(context, entry);
-    }
     // Time offline consumes no retry.
-    throw error;
+    if (!wasOnline || !services.connectivity.isOnline()) {
+      throw error;
+    }
+    // Nor does a network that is connected but passes no traffic, on which this read rejects.
+    await context.verifyAccount();
+    return scheduleRetry(context, entry);
   }
 
   // Without its `uploadKey` the entry belongs to the records queue, which sends its writes.

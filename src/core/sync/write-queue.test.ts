@@ -172,6 +172,7 @@ describe('replay', () => {
   it('sends a write again after the process is killed during its commit', async () => {
     fixture.network.setMode('stalled');
     await enqueueDrafts(buildMilestoneDraft());
+    await jest.advanceTimersByTimeAsync(0);
     fixture.network.setMode('online');
 
     await fixture.restartProcess();
@@ -198,6 +199,16 @@ describe('replay', () => {
     await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
 
     expect(fixture.session.queue.isOnline()).toBe(false);
+  });
+
+  it('does not report a full disk as offline', async () => {
+    fixture.network.setMode('offline');
+    await enqueueDrafts(buildMilestoneDraft());
+    fixture.storage.isFull = true;
+
+    await reconnect();
+
+    expect(fixture.session.queue.isOnline()).toBe(true);
   });
 
   it('keeps an acknowledged record across a restart without signal', async () => {

@@ -44,6 +44,8 @@ export class WriteQueue {
    * a repository validates: it returns no draft for a repeated tap and throws `ActionError` to refuse.
    */
   async enqueue(createDrafts: () => EntryDraft[]): Promise<void> {
+    // After a restart, the action is visible only if the record that it changes is on disk too.
+    await this.context.documents.flushUnsavedDocuments();
     const entries = await this.context.outbox.addEntries(createDrafts);
     new Set(entries.map(getQueueName)).forEach(
       queueName => void this.loops[queueName].run(),
@@ -54,7 +56,7 @@ export class WriteQueue {
   async replay(): Promise<void> {
     await Promise.all(Object.values(this.loops).map(loop => loop.run()));
     // The record of the last upload may still be in flight.
-    if (!this.loops.records.isFailing) {
+    if (this.loops.records.failure === null) {
       await this.loops.records.run();
     }
   }
@@ -98,11 +100,12 @@ export class WriteQueue {
 
   /** False without a network, and also on a network that is connected but passes no traffic. */
   isOnline(): boolean {
+    // The media loop is left out: its failure lasts until a whole upload has succeeded.
     const { records, locations } = this.loops;
     return (
       this.context.services.connectivity.isOnline() &&
-      !records.isFailing &&
-      !locations.isFailing
+      records.failure !== 'network' &&
+      locations.failure !== 'network'
     );
   }
 

@@ -60,9 +60,10 @@ async function sendSingleEntry(
 
 /** Returns false if the commit is refused. */
 async function commitEntries(
-  { services }: SyncContext,
+  { services, verifyCredentials }: SyncContext,
   entries: QueueEntry[],
 ): Promise<boolean> {
+  await verifyCredentials();
   try {
     await withTimeout(
       services.database.commitWrites(entries.flatMap(entry => entry.writes)),

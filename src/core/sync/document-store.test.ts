@@ -1,0 +1,79 @@
+import * as v from 'valibot';
+import { buildBooking, buildDriver } from '../../../test/support/builders';
+import { buildMilestoneDraft } from '../../../test/support/entry-drafts';
+import { openTestSession } from '../../../test/support/test-session';
+import { bookingCollection } from '../../domain/booking';
+import { driverCollection } from '../../domain/driver';
+import { StorageError } from '../errors';
+
+let fixture;
+
+beforeEach(async () => {
+  fixture = await openTestSession();
+});
+
+function getLocalBooking() {
+  return fixture.session.records.getRecord(bookingCollection, 'booking-1');
+}
+
+describe('after a write has failed on a full disk', () => {
+  async function failOnFullDisk(saveRecord) {
+    fixture.storage.isFull = true;
+    await expect(saveRecord()).rejects.toThrow(StorageError);
+    fixture.storage.isFull = false;
+  }
+
+  it('stores a phone record that is saved again unchanged', async () => {
+    const collection = {
+      path: 'phoneNotes',
+      schema: v.object({ id: v.string(), text: v.string() }),
+    };
+    const saveNote = () =>
+      fixture.session.records.savePhoneRecord(collection, {
+        id: 'note-1',
+        text: 'Gate 3',
+      });
+    await failOnFullDisk(saveNote);
+
+    await saveNote();
+    await fixture.restartProcess();
+
+    expect(fixture.session.records.getRecords(collection)).toHaveLength(1);
+  });
+
+  it('stores the booking before it confirms an action', async () => {
+    await failOnFullDisk(() =>
+      fixture.downloadRecords(bookingCollection, [buildBooking()]),
+    );
+    fixture.network.setMode('offline');
+
+    await fixture.session.queue.enqueue(() => [buildMilestoneDraft()]);
+    await fixture.restartProcess();
+
+    expect(getLocalBooking()).not.toBeNull();
+  });
+});
+
+describe('a malformed update', () => {
+  beforeEach(() => {
+    fixture.logger.logError.mockImplementation();
+  });
+
+  it('does not replace a valid booking', async () => {
+    await fixture.downloadRecords(bookingCollection, [buildBooking()]);
+
+    await fixture.downloadRecords(bookingCollection, [
+      buildBooking({ stops: [] }),
+    ]);
+
+    expect(getLocalBooking().stops).toHaveLength(2);
+  });
+
+  it('does not replace the driver’s record', async () => {
+    await fixture.downloadRecords(driverCollection, [
+      buildDriver({ vehicleType: 'bicycle' }),
+    ]);
+
+    expect(fixture.session.getDriver().vehicleType).toBe('lwb_van');
+  });
+});
