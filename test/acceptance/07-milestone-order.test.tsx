@@ -1,22 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { openBooking, recordMilestone } from '../support/booking-steps';
+import { launchIntoBooking, recordMilestone } from '../support/booking-steps';
 import { pressButton } from '../support/interactions';
-import { createTestPhone } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
 import { waitUntil } from '../support/wait-until';
 
 const server = setUpTestServer();
 
-async function openAcceptedBooking() {
-  const driver = await server.registerDriver();
-  const booking = await server.createAcceptedBooking(driver);
-  await createTestPhone().signIn(driver);
-  await openBooking();
-  return booking;
-}
-
 it('does not offer On Site (delivery) before the pickup', async () => {
-  await openAcceptedBooking();
+  await launchIntoBooking(server);
 
   await pressButton('Northgate Motors');
 
@@ -27,7 +18,7 @@ it('does not offer On Site (delivery) before the pickup', async () => {
 });
 
 it('creates a stamped event for each pickup milestone, in order', async () => {
-  const booking = await openAcceptedBooking();
+  const { booking } = await launchIntoBooking(server);
   const startTimeMs = Date.now();
 
   await recordMilestone('On Site (pickup)');

@@ -1,17 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { openBooking, signForDelivery } from '../support/booking-steps';
-import { createTestPhone } from '../support/test-phone';
+import { launchIntoBooking, signForDelivery } from '../support/booking-steps';
 import { setUpTestServer } from '../support/test-server';
 import { waitUntil } from '../support/wait-until';
 
 const server = setUpTestServer();
 
 it('stores the pod, stamps its milestone and completes the booking', async () => {
-  const driver = await server.registerDriver();
-  const { id: bookingId } = await server.createAcceptedBooking(driver, {}, 3);
-  const phone = createTestPhone();
-  await phone.signIn(driver);
-  await openBooking();
+  const {
+    phone,
+    booking: { id: bookingId },
+  } = await launchIntoBooking(server, 3);
 
   await signForDelivery('Sam Rowe');
 
@@ -23,7 +21,7 @@ it('stores the pod, stamps its milestone and completes the booking', async () =>
   ]);
   const [{ signatureKey, signedAt }] = pods;
   expect(phone.mediaStore.readUpload(signatureKey).toString()).toMatch(
-    /^<svg .*<path d="M44 120Q/,
+    /^<svg .*<path d="M.+Q.+L/,
   );
   await waitUntil(async () => {
     const booking = await server.database.getDocument(`bookings/${bookingId}`);

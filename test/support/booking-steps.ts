@@ -1,6 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { enterText, openTab, pressButton } from './interactions';
+import { createTestPhone } from './test-phone';
+import type { TestServer } from './test-server';
 
 const DEFAULT_STROKE = [
   { x: 60, y: 120 },
@@ -15,6 +17,24 @@ export async function openBooking(reference = 'MP-48213', listName = 'Active') {
   await openTab(listName);
   await pressButton(reference);
   await screen.findByLabelText('Scan document');
+}
+
+/** Signs a new driver in on a new phone, and opens their booking, which has `milestoneCount` milestones. */
+export async function launchIntoBooking(
+  server: TestServer,
+  milestoneCount = 0,
+  overrides = {},
+) {
+  const driver = await server.registerDriver();
+  const booking = await server.createAcceptedBooking(
+    driver,
+    overrides,
+    milestoneCount,
+  );
+  const phone = createTestPhone();
+  await phone.signIn(driver);
+  await openBooking(booking.reference);
+  return { driver, booking, phone };
 }
 
 /** Presses the milestone button, for example "Loaded", confirms, and waits until the milestone is stored. */

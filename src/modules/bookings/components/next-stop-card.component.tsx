@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getStopName, type Stop } from '../../../domain/stop';
+import { Banner } from '../../../shared/components/feedback/banner.component';
 import { Column, Row } from '../../../shared/components/layout/stack.component';
 import { Button } from '../../../shared/components/ui/button.component';
 import { Card } from '../../../shared/components/ui/card.component';
@@ -24,6 +25,7 @@ import {
   getStopMilestones,
   type LocalBooking,
 } from '../utils/local-booking.util';
+import { formatAddress } from '../utils/stop-text.util';
 import { BookingCard } from './booking-card.component';
 import { UnsentResponseBadge } from './unsent-response-badge.component';
 
@@ -65,7 +67,7 @@ function NextStop({
             {getStopName(stop)}
           </Text>
           <Text variant="caption" color="onBrandSecondary">
-            {stop.address}
+            {formatAddress(stop)}
           </Text>
         </Column>
         {time !== undefined && (
@@ -108,10 +110,22 @@ function NextStop({
 function NextOffer(): ReactElement {
   const { driverId } = useSession();
   const offer = getActiveBookings(useBookings()).at(0);
-  const { status } = useListenerControls(getActiveBookingsQuery(driverId));
+  const { status, restart } = useListenerControls(
+    getActiveBookingsQuery(driverId),
+  );
   const isLoading = useIsOnline() && status === 'loading';
   if (offer) {
     return <BookingCard key={offer.id} bookingId={offer.id} />;
+  }
+  if (status === 'error') {
+    return (
+      <Banner
+        tone="danger"
+        icon="alert-circle"
+        message="Couldn’t check for bookings."
+        action={{ label: 'Try again', onPress: restart }}
+      />
+    );
   }
   return (
     <Card>

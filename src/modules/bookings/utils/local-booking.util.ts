@@ -36,9 +36,13 @@ export function createLocalBooking(
   booking: LocalRecord<Booking>,
   { events, pods = [], chosenStopId }: BookingRecords,
 ): LocalBooking {
+  // Until the acceptance arrives, the controller can remove a stop that already has an event.
+  const stopEvents = events.filter(event =>
+    booking.stops.some(stop => stop.id === event.stopId),
+  );
   const milestones = getBookingMilestones(
     booking,
-    events.filter(event => event.syncState !== 'discarded'),
+    stopEvents.filter(event => event.syncState !== 'discarded'),
   );
   // A discarded acceptance still overlays `offerResponse` of an offer that another phone declined.
   const isCancelled = booking.status === 'cancelled';
@@ -64,7 +68,7 @@ export function createLocalBooking(
           booking.refusedStopIds.includes(stopId) ||
           podByStopId.get(stopId)?.deliveryOutcome === 'refused',
       ),
-    unsentEvents: events
+    unsentEvents: stopEvents
       .filter(event => event.syncState !== 'synced')
       .sort(
         (first, second) =>
@@ -90,7 +94,6 @@ export function getStopMilestones(
   };
 }
 
-/** Throws for an unknown `stopId`. The server never removes a stop from an accepted booking. */
 export function getStop(booking: Booking, stopId: string): Stop {
   const stop = booking.stops.find(({ id }) => id === stopId);
   if (stop === undefined) {

@@ -1,5 +1,5 @@
 /** A slash after nine digits starts a second number; an earlier one follows an area code. */
-const FIRST_NUMBER_PATTERN = /\+?(\d{9,}|\d[\d/]*)/;
+const FIRST_NUMBER_PATTERN = /\+?(\d{9,}|\d[\d/]{4,})/;
 
 /** Returns the `tel:` URL of the first number in `contactPhone` without its extension, or null if there is none. */
 export function getPhoneUrl(contactPhone: string): string | null {

@@ -10,9 +10,17 @@ import {
 import { getShortMilestoneLabel, STOP_KIND_LABELS } from './booking-text.util';
 import { getStopMilestones } from './local-booking.util';
 
+const NO_BREAK_SPACE = '\u00A0';
+const UK_POSTCODE_PATTERN = /\b([A-Z]{1,2}\d[A-Z\d]?) (\d[A-Z]{2})\b/i;
+
 interface Deadline {
   text: string;
   hasPassed: boolean;
+}
+
+/** Keeps a UK postcode on one line. */
+export function formatAddress({ address }: Stop): string {
+  return address.replace(UK_POSTCODE_PATTERN, `$1${NO_BREAK_SPACE}$2`);
 }
 
 /** "ETA 11:25 · in 43 min" or "ETA 11:25 · passed". */
@@ -68,23 +76,22 @@ export function formatTimeOnSite(
     return null;
   }
   const endedAt = completion?.occurredAt ?? now;
-  return formatDuration(endedAt.getTime() - arrival.occurredAt.getTime());
+  const durationMs = endedAt.getTime() - arrival.occurredAt.getTime();
+  return durationMs < MINUTE_MS ? '<1 min' : formatDuration(durationMs);
 }
 
-/** "On Site 08:31 · Loaded 08:52" once the stop has a milestone, otherwise "Delivery · due by 12:00 · Derby DE21". */
+/** "On Site 08:31 · Loaded 08:52" once the stop has a milestone, otherwise its locality above its due time. */
 export function summarizeStop(booking: Booking, stop: Stop, now: Date): string {
   const milestones = booking.milestones.filter(
     milestone => milestone.stopId === stop.id,
   );
   if (milestones.length === 0) {
-    return [describeDueTime(booking, stop, now).text, stop.locality]
-      .filter(Boolean)
-      .join(' · ');
+    return `${stop.locality ?? formatAddress(stop)}\n${describeDueTime(booking, stop, now).text}`;
   }
   return milestones
     .map(
       milestone =>
-        `${getShortMilestoneLabel(booking, milestone)} ${formatTime(milestone.occurredAt)}`,
+        `${getShortMilestoneLabel(booking, milestone)}${NO_BREAK_SPACE}${formatTime(milestone.occurredAt)}`,
     )
     .join(' · ');
 }

@@ -9,7 +9,11 @@ import { createStyleHook } from '../../../shared/theme/theme';
 import { radii, spacing } from '../../../shared/theme/tokens';
 import { useStrokeGesture } from '../hooks/use-stroke-gesture.hook';
 import { createPathData, type Segment } from '../utils/signature-path.util';
-import { getFitScale, STROKE_WIDTH } from '../utils/signature.util';
+import {
+  BASELINE_FRACTION,
+  getViewBox,
+  STROKE_WIDTH,
+} from '../utils/signature.util';
 
 const MIN_PAD_HEIGHT = 180;
 
@@ -52,18 +56,17 @@ export const SignaturePad = memo(function SignaturePadContent({
     width: useWindowDimensions().width - 2 * SCREEN_MARGIN,
     height: MIN_PAD_HEIGHT,
   });
-  const scale = getFitScale(segments, padSize);
+  const viewBox = getViewBox(segments, padSize);
   const { gesture, livePathData } = useStrokeGesture({
-    padSize,
+    viewBox,
     padOffsetX: SCREEN_MARGIN,
-    scale,
     renderedSegmentCount: segments.length,
     onSegmentEnd,
   });
   const liveProps = useAnimatedProps(() => ({ d: livePathData.get() }));
   const canvasProps = {
     ...padSize,
-    viewBox: `0 0 ${padSize.width / scale} ${padSize.height / scale}`,
+    viewBox: `${viewBox.x} ${viewBox.y} ${viewBox.width} ${viewBox.height}`,
     style: styles.canvas,
   };
 
@@ -124,7 +127,7 @@ const useStyles = createStyleHook(colors => ({
   },
   baseline: {
     position: 'absolute',
-    top: '64%',
+    top: `${BASELINE_FRACTION * 100}%`,
     left: spacing.xl,
     right: spacing.xl,
     paddingTop: spacing.sm,

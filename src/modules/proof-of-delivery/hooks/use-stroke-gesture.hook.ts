@@ -13,14 +13,12 @@ import {
   extendSegment,
   type Segment,
 } from '../utils/signature-path.util';
-import { STROKE_WIDTH, type PadSize } from '../utils/signature.util';
+import { STROKE_WIDTH, type ViewBox } from '../utils/signature.util';
 
 interface StrokeGestureOptions {
-  padSize: PadSize;
+  viewBox: ViewBox;
   /** The distance from the left edge of the gesture's view to that of the pad. */
   padOffsetX: number;
-  /** Screen points per unit of the signature's coordinates. */
-  scale: number;
   /** How many of the finished segments React has rendered. */
   renderedSegmentCount: number;
   onSegmentEnd: (segment: Segment) => void;
@@ -28,9 +26,8 @@ interface StrokeGestureOptions {
 
 /** Tracks strokes on the UI thread. `livePathData` covers whatever React has yet to render. */
 export function useStrokeGesture({
-  padSize,
+  viewBox,
   padOffsetX,
-  scale,
   renderedSegmentCount,
   onSegmentEnd,
 }: StrokeGestureOptions): {
@@ -39,8 +36,6 @@ export function useStrokeGesture({
 } {
   const activeSegment = useSharedValue<Segment>([]);
   const finishedPaths = useSharedValue<string[]>([]);
-  const maxX = padSize.width / scale - STROKE_WIDTH;
-  const maxY = padSize.height / scale - STROKE_WIDTH;
 
   const isEmpty = renderedSegmentCount === 0;
   useEffect(() => {
@@ -57,9 +52,12 @@ export function useStrokeGesture({
 
   function addPoint({ x, y }: Point): void {
     'worklet';
+    const { scale, width, height } = viewBox;
     const { active, finished } = extendSegment(activeSegment.get(), {
-      x: clamp((x - padOffsetX) / scale, STROKE_WIDTH, maxX),
-      y: clamp(y / scale, STROKE_WIDTH, maxY),
+      x:
+        viewBox.x +
+        clamp((x - padOffsetX) / scale, STROKE_WIDTH, width - STROKE_WIDTH),
+      y: viewBox.y + clamp(y / scale, STROKE_WIDTH, height - STROKE_WIDTH),
     });
     if (finished) {
       finishSegment(finished);

@@ -3,11 +3,22 @@ import { createPathData, type Segment } from './signature-path.util';
 
 export const STROKE_WIDTH = 3;
 
+/** The distance of the signing line from the top of the pad, as a fraction of its height. */
+export const BASELINE_FRACTION = 0.64;
+
 const SVG_MARGIN = 12;
 
-export interface PadSize {
+interface PadSize {
   width: number;
   height: number;
+}
+
+/** The visible part of the signature's coordinates, whose origin is the centre of the signing line. */
+export interface ViewBox extends PadSize {
+  x: number;
+  y: number;
+  /** Screen points per unit. */
+  scale: number;
 }
 
 interface Bounds {
@@ -22,17 +33,29 @@ export function hasStroke(segments: readonly Segment[]): boolean {
   return segments.some(segment => segment.length > 1);
 }
 
-/** Returns the largest scale, up to 1, at which all of `segments` fit a pad of `padSize`. */
-export function getFitScale(
+/** Returns the view box with the largest scale, up to 1, that shows all of `segments` on a pad of `padSize`. */
+export function getViewBox(
   segments: readonly Segment[],
   padSize: PadSize,
-): number {
-  const { right, bottom } = getBounds(segments);
-  return Math.min(
-    1,
-    padSize.width / (right + STROKE_WIDTH),
-    padSize.height / (bottom + STROKE_WIDTH),
+): ViewBox {
+  const { left, top, right, bottom } = getBounds(segments);
+  const requiredWidth = 2 * (Math.max(-left, right) + STROKE_WIDTH);
+  const requiredHeight = Math.max(
+    (STROKE_WIDTH - top) / BASELINE_FRACTION,
+    (STROKE_WIDTH + bottom) / (1 - BASELINE_FRACTION),
   );
+  const scale =
+    1 /
+    Math.max(1, requiredWidth / padSize.width, requiredHeight / padSize.height);
+  const width = padSize.width / scale;
+  const height = padSize.height / scale;
+  return {
+    x: -width / 2,
+    y: -height * BASELINE_FRACTION,
+    width,
+    height,
+    scale,
+  };
 }
 
 /** Returns an SVG document of `segments`, dark on white and trimmed to their bounds. */
@@ -51,9 +74,13 @@ export function createSignatureSvg(segments: readonly Segment[]): string {
   );
 }
 
-/** Coordinates are never negative. */
 function getBounds(segments: readonly Segment[]): Bounds {
-  const bounds = { left: Infinity, top: Infinity, right: 0, bottom: 0 };
+  const bounds = {
+    left: Infinity,
+    top: Infinity,
+    right: -Infinity,
+    bottom: -Infinity,
+  };
   for (const { x, y } of segments.flat()) {
     bounds.left = Math.min(bounds.left, x);
     bounds.top = Math.min(bounds.top, y);

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { AppBar } from '../../../../shared/components/layout/app-bar.component';
 import {
   Screen,
@@ -14,6 +15,9 @@ import { useBookingViewModel } from './booking.view-model';
 import { BookingContent } from './components/booking-content.component';
 import { BookingFooter } from './components/booking-footer.component';
 import { MissingBooking } from './components/missing-booking.component';
+
+/** At font scale 1. On a narrower screen the status would leave no room for the reference. */
+const MIN_WIDTH_FOR_STATUS = 320;
 
 export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactElement {
   const { bookingId } = route.params;
@@ -33,6 +37,7 @@ export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactElement {
 
 function StoredBooking({ booking }: { booking: LocalBooking }): ReactElement {
   const viewModel = useBookingViewModel(booking);
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Screen>
       <AppBar
@@ -41,7 +46,9 @@ function StoredBooking({ booking }: { booking: LocalBooking }): ReactElement {
         dismissal="back"
         trailing={
           <>
-            <Pill {...getStatusBadge(booking)} />
+            {width / fontScale >= MIN_WIDTH_FOR_STATUS && (
+              <Pill {...getStatusBadge(booking)} />
+            )}
             <IconButton
               icon="chatbubble-outline"
               label="Message controller"

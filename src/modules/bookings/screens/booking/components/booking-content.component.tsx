@@ -1,6 +1,5 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
-import type { Stop } from '../../../../../domain/stop';
+import { Fragment, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
 import { useContentStyle } from '../../../../../shared/components/layout/screen.component';
 import { Column } from '../../../../../shared/components/layout/stack.component';
 import { ConnectionBanner } from '../../../../../shared/components/sync/connection-banner.component';
@@ -8,6 +7,7 @@ import { SectionTitle } from '../../../../../shared/components/ui/list-row.compo
 import { isActiveStatus } from '../../../../../domain/booking';
 import { formatCount } from '../../../../../shared/utils/number-format.util';
 import { MediaGallery } from '../../../../media/components/media-gallery.component';
+import { useCurrentStopScroll } from '../../../hooks/use-current-stop-scroll.hook';
 import type { LocalBooking } from '../../../utils/local-booking.util';
 import { groupStops } from '../../../utils/stop-groups.util';
 import { CompletedStops } from './completed-stops.component';
@@ -26,16 +26,12 @@ export function BookingContent({
   booking: LocalBooking;
 }): ReactElement {
   const contentStyle = useContentStyle();
-  const listRef = useRef<FlatList<Stop>>(null);
+  const { listRef, handleCurrentStopLayout } = useCurrentStopScroll(booking);
   const { completedStops, currentStop, remainingStops } = groupStops(booking);
   const listedStops = currentStop ? remainingStops : booking.stops;
   const isClosed = !isActiveStatus(booking.status);
-  const isConsignmentFirst = !isClosed && booking.nextMilestone?.type !== 'pod';
-
-  // The next stop and the outcome both appear at the top.
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [currentStop?.id, isClosed]);
+  const isPodNext = booking.nextMilestone?.type === 'pod';
+  const consignment = <ConsignmentCard booking={booking} />;
 
   return (
     <FlatList
@@ -51,15 +47,17 @@ export function BookingContent({
           <ConnectionBanner />
           {isClosed && <OutcomeCard booking={booking} />}
           {isClosed && <TimelineCard booking={booking} />}
-          {isConsignmentFirst && <ConsignmentCard booking={booking} />}
+          {!isClosed && !isPodNext && consignment}
           {currentStop && (
-            <Column key={currentStop.id} gap="md">
+            <Fragment key={currentStop.id}>
               <CompletedStops booking={booking} stops={completedStops} />
-              <CurrentStopCard booking={booking} stop={currentStop} />
-            </Column>
+              <View onLayout={handleCurrentStopLayout}>
+                <CurrentStopCard booking={booking} stop={currentStop} />
+              </View>
+            </Fragment>
           )}
           <MediaGallery bookingId={booking.id} />
-          {!isConsignmentFirst && <ConsignmentCard booking={booking} />}
+          {isPodNext && consignment}
           {listedStops.length > 0 && (
             <SectionTitle
               title={formatCount(
@@ -70,6 +68,7 @@ export function BookingContent({
           )}
         </Column>
       }
+      ListFooterComponent={isClosed ? consignment : null}
     />
   );
 }

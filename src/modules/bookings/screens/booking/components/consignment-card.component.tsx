@@ -4,9 +4,12 @@ import { Banner } from '../../../../../shared/components/feedback/banner.compone
 import { Card } from '../../../../../shared/components/ui/card.component';
 import { IconCircle } from '../../../../../shared/components/ui/icon.component';
 import { Summary } from '../../../../../shared/components/ui/list-row.component';
+import { Text } from '../../../../../shared/components/ui/text.component';
 import { formatLoad } from '../../../utils/booking-text.util';
 
-/** Repeats the reference, because the app bar truncates a long one. */
+/** The app bar may truncate a longer reference, so this card repeats it. */
+const MAX_APP_BAR_REFERENCE_LENGTH = 8;
+
 export function ConsignmentCard({
   booking,
 }: {
@@ -17,8 +20,13 @@ export function ConsignmentCard({
       <Summary
         leading={<IconCircle name="cube-outline" />}
         title={booking.consignmentDesc}
-        subtitle={`${formatLoad(booking)} · ${booking.reference}`}
+        subtitle={formatLoad(booking)}
       />
+      {booking.reference.length > MAX_APP_BAR_REFERENCE_LENGTH && (
+        <Text variant="caption" weight="medium" selectable>
+          Reference {booking.reference}
+        </Text>
+      )}
       {booking.specialInstructions !== '' && (
         <Banner
           tone="warning"

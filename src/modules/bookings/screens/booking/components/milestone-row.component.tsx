@@ -5,13 +5,13 @@ import { findMilestone, type Milestone } from '../../../../../domain/milestone';
 import { getStopName } from '../../../../../domain/stop';
 import { useConfirm } from '../../../../../shared/components/feedback/confirm-dialog.component';
 import { Column } from '../../../../../shared/components/layout/stack.component';
+import { FailedEntryActions } from '../../../../../shared/components/sync/failed-entry-actions.component';
 import { SyncBadge } from '../../../../../shared/components/sync/sync-badge.component';
 import { Icon } from '../../../../../shared/components/ui/icon.component';
 import { Text } from '../../../../../shared/components/ui/text.component';
 import { Touchable } from '../../../../../shared/components/ui/touchable.component';
 import { Summary } from '../../../../../shared/components/ui/list-row.component';
 import { useAction } from '../../../../../shared/hooks/use-action.hook';
-import { useAppNavigation } from '../../../../../shared/hooks/use-app-navigation.hook';
 import { sizes } from '../../../../../shared/theme/tokens';
 import {
   formatDay,
@@ -29,20 +29,19 @@ interface MilestoneRowProps {
   now: Date;
 }
 
-/** A recorded milestone. A press explains that it cannot be undone or, if it failed to send, opens the offline manager. */
+/** A recorded milestone. A press explains that it cannot be undone. */
 export function MilestoneRow({
   booking,
   milestone,
   detail,
   now,
 }: MilestoneRowProps): ReactElement {
-  const navigation = useAppNavigation();
   const confirm = useConfirm();
   const messageController = useControllerThread(booking);
   const { stopId, type, occurredAt } = milestone;
   const label = getMilestoneLabel(booking, milestone);
-  const syncState =
-    findMilestone(booking.unsentEvents, stopId, type)?.syncState ?? 'synced';
+  const unsentEvent = findMilestone(booking.unsentEvents, stopId, type);
+  const syncState = unsentEvent?.syncState ?? 'synced';
   const hasFailed = syncState === 'failed';
 
   const explainUndo = useAction(async () => {
@@ -60,43 +59,41 @@ export function MilestoneRow({
   });
 
   return (
-    <Touchable
-      onPress={
-        hasFailed
-          ? () => navigation.navigate('OfflineManager')
-          : explainUndo.run
-      }
-      style={styles.row}
-    >
-      <Summary
-        title={label}
-        subtitle={detail}
-        leading={
-          hasFailed || isRefusal(booking, milestone) ? (
-            <Icon
-              name="alert-circle"
-              size={22}
-              color={hasFailed ? 'danger' : 'warning'}
-            />
-          ) : (
-            <Icon name="checkmark-circle" size={22} color="success" />
-          )
-        }
-        trailing={
-          <Column align="flex-end">
-            <Text variant="heading" isTabular>
-              {formatTime(occurredAt)}
-            </Text>
-            {!isSameDay(occurredAt, now) && (
-              <Text variant="caption" color="textSecondary">
-                {formatDay(occurredAt, now)}
+    <Column gap="sm">
+      <Touchable onPress={explainUndo.run} style={styles.row}>
+        <Summary
+          title={label}
+          subtitle={detail}
+          leading={
+            hasFailed || isRefusal(booking, milestone) ? (
+              <Icon
+                name="alert-circle"
+                size={22}
+                color={hasFailed ? 'danger' : 'warning'}
+              />
+            ) : (
+              <Icon name="checkmark-circle" size={22} color="success" />
+            )
+          }
+          trailing={
+            <Column align="flex-end">
+              <Text variant="heading" isTabular>
+                {formatTime(occurredAt)}
               </Text>
-            )}
-            <SyncBadge syncState={syncState} />
-          </Column>
-        }
-      />
-    </Touchable>
+              {!isSameDay(occurredAt, now) && (
+                <Text variant="caption" color="textSecondary">
+                  {formatDay(occurredAt, now)}
+                </Text>
+              )}
+              <SyncBadge syncState={syncState} />
+            </Column>
+          }
+        />
+      </Touchable>
+      {hasFailed && unsentEvent?.queueEntry && (
+        <FailedEntryActions entry={unsentEvent.queueEntry} />
+      )}
+    </Column>
   );
 }
 

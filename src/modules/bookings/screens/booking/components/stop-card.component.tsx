@@ -132,5 +132,9 @@ function StopSyncMark({ booking, stop }: StopCardProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  header: { padding: spacing.lg },
+  header: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.md,
+  },
 });

@@ -19,6 +19,7 @@ import {
 } from '../../../utils/local-booking.util';
 import {
   describeDueTime,
+  formatAddress,
   formatTimeOnSite,
   isAwaitingArrival,
 } from '../../../utils/stop-text.util';
@@ -74,7 +75,7 @@ export function StopDetails({
               color="textSecondary"
               selectable
             >
-              {stop.address}
+              {formatAddress(stop)}
             </Text>
             <Text variant="caption" weight="medium" selectable>
               {[stop.contactName, stop.contactPhone]

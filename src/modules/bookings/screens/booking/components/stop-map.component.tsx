@@ -115,7 +115,7 @@ function createStopMarker(
 }
 
 const useStyles = createStyleHook(colors => ({
-  map: { height: 144, backgroundColor: colors.surfaceMuted },
+  map: { height: 132, backgroundColor: colors.surfaceMuted },
   overlay: {
     position: 'absolute',
     top: spacing.sm,

@@ -37,7 +37,7 @@ export function TimelineCard({
 
   return (
     <Card>
-      <Column gap="xs">
+      <Column gap="sm">
         <Text variant="heading" role="heading">
           Timeline
         </Text>
