@@ -5,8 +5,8 @@ it('follows the clock when the current revision is unknown', () => {
 });
 
 it.each([5000, 1000])(
-  'advances from 5000 when the clock reads %d ms',
+  'passes the server’s lapse of revision 5000 when the clock reads %d ms',
   timeMs => {
-    expect(getNextRevision(5000, new Date(timeMs))).toBe(5001);
+    expect(getNextRevision(5000, new Date(timeMs))).toBe(5002);
   },
 );
