@@ -1,8 +1,8 @@
-import { execSync } from 'node:child_process';
-import { chromium, type Browser } from 'playwright-core';
+import type { Browser } from 'playwright-core';
 import { LOOPBACK_HOST } from '../../../dev/emulators/emulator-config';
 import { ports } from '../../../dev/emulators/ports';
 import { WAIT_TIMEOUT_MS } from '../wait-until';
+import { launchBrowser } from './launch-browser';
 import { PHONE_SIZES, PhonePage } from './phone-page';
 
 /** Runs Chromium while the tests of the calling file run. A test fails if one of its pages throws. */
@@ -11,18 +11,7 @@ export function setUpTestBrowser() {
   const pageErrors: Error[] = [];
 
   beforeAll(async () => {
-    browser = await chromium.launch({
-      executablePath:
-        process.env.CHROMIUM_PATH ??
-        execSync('command -v chromium').toString().trim(),
-      // Firestore requests an image from google.com after a connection error.
-      args: [
-        `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
-        '--disable-gpu',
-        '--disable-quic',
-        '--font-render-hinting=none',
-      ],
-    });
+    browser = await launchBrowser();
   });
   afterEach(async () => {
     await Promise.all(browser.contexts().map(context => context.close()));
