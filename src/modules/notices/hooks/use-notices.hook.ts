@@ -14,6 +14,9 @@ import {
   type NoticeRoute,
 } from '../utils/notice-route.util';
 
+/** The screen of each of these types shows the notice's whole content. */
+const INLINE_NOTICE_TYPES = ['message', 'tracking_stopped'];
+
 /** Shows a notice as a toast in the foreground, and opens the screen of a pressed notice. */
 export function useNotices(): void {
   const { push } = useServices();
@@ -38,7 +41,7 @@ export function useNotices(): void {
     const text = `${message.title}\n${message.body}`;
     if (!isRouteOpen(route)) {
       showToast(text, { label: 'View', onPress: () => openNotice(message) });
-    } else if (route.name !== 'Thread') {
+    } else if (!INLINE_NOTICE_TYPES.includes(message.type)) {
       showToast(text);
     }
   });

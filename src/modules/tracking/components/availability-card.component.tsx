@@ -3,10 +3,7 @@ import {
   AVAILABILITIES,
   type Availability,
 } from '../../../domain/availability';
-import { SyncBadge } from '../../../shared/components/sync/sync-badge.component';
 import { Card, Divider } from '../../../shared/components/ui/card.component';
-import { IconCircle } from '../../../shared/components/ui/icon.component';
-import { Summary } from '../../../shared/components/ui/list-row.component';
 import {
   SegmentedControl,
   type Segment,
@@ -17,6 +14,7 @@ import { AVAILABILITY_LABELS } from '../availability.constant';
 import { useAvailability } from '../hooks/use-availability.hook';
 import { useTrackingSwitch } from '../hooks/use-tracking-switch.hook';
 import { setAvailability } from '../repositories/availability.repository';
+import { AvailabilitySummary } from './availability-summary.component';
 import { LocationBanner } from './location-banner.component';
 import { TrackingDisclosure } from './tracking-disclosure.component';
 import { TrackingRow } from './tracking-row.component';
@@ -47,16 +45,10 @@ export function AvailabilityCard(): ReactElement {
   return (
     <>
       <Card>
-        <Summary
-          title={isAvailable ? 'You’re available' : 'You’re unavailable'}
-          subtitle={expiryText}
-          leading={
-            <IconCircle
-              name={isAvailable ? 'radio-outline' : 'moon-outline'}
-              tone={isAvailable ? 'success' : 'neutral'}
-            />
-          }
-          trailing={<SyncBadge syncState={syncState} />}
+        <AvailabilitySummary
+          isAvailable={isAvailable}
+          expiryText={expiryText}
+          syncState={syncState}
         />
         <SegmentedControl
           role="radio"

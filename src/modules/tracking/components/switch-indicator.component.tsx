@@ -8,9 +8,11 @@ import { createStyleHook } from '../../../shared/theme/theme';
 import { MOTION_DURATION_MS, radii } from '../../../shared/theme/tokens';
 
 const TRACK_WIDTH = 52;
+const TRACK_BORDER_WIDTH = 1;
 const TRACK_PADDING = 3;
-const THUMB_DIAMETER = 26;
-const THUMB_OFFSET = TRACK_WIDTH - THUMB_DIAMETER - 2 * TRACK_PADDING;
+const THUMB_DIAMETER = 24;
+const THUMB_OFFSET =
+  TRACK_WIDTH - THUMB_DIAMETER - 2 * (TRACK_BORDER_WIDTH + TRACK_PADDING);
 
 /** Decorative: the whole row around it is the switch, so that a gloved thumb can hit it. */
 export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
@@ -23,7 +25,9 @@ export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
   });
   return (
     <View style={[styles.track, isOn && styles.activeTrack]}>
-      <Animated.View style={[styles.thumb, thumbStyle]} />
+      <Animated.View
+        style={[styles.thumb, isOn && styles.activeThumb, thumbStyle]}
+      />
     </View>
   );
 }
@@ -32,14 +36,17 @@ const useStyles = createStyleHook(colors => ({
   track: {
     width: TRACK_WIDTH,
     padding: TRACK_PADDING,
+    borderWidth: TRACK_BORDER_WIDTH,
+    borderColor: colors.textSecondary,
     borderRadius: radii.round,
-    backgroundColor: colors.inkSecondary,
+    backgroundColor: colors.surfaceMuted,
   },
-  activeTrack: { backgroundColor: colors.success },
+  activeTrack: { borderColor: colors.success, backgroundColor: colors.success },
   thumb: {
     width: THUMB_DIAMETER,
     height: THUMB_DIAMETER,
     borderRadius: radii.round,
-    backgroundColor: colors.paper,
+    backgroundColor: colors.textSecondary,
   },
+  activeThumb: { backgroundColor: colors.paper },
 }));
