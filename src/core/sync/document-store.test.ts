@@ -54,6 +54,22 @@ describe('after a write has failed on a full disk', () => {
   });
 });
 
+it('stores a booking whose write fails while an action is being enqueued', async () => {
+  let action;
+  jest.spyOn(fixture.storage, 'setMany').mockImplementationOnce(async () => {
+    action = fixture.session.queue.enqueue(() => [buildMilestoneDraft()]);
+    throw new Error('SQLITE_IOERR');
+  });
+  await expect(
+    fixture.downloadRecords(bookingCollection, [buildBooking()]),
+  ).rejects.toThrow(StorageError);
+
+  await action;
+  await fixture.restartProcess();
+
+  expect(getLocalBooking()).not.toBeNull();
+});
+
 describe('a malformed update', () => {
   beforeEach(() => {
     fixture.logger.logError.mockImplementation();

@@ -49,6 +49,7 @@ export class DocumentStore {
   >();
   /** The documents whose last write failed, and which are therefore only in memory. */
   private readonly unsavedPaths = new Set<string>();
+  private lastWrite = Promise.resolve();
 
   constructor(
     private readonly storage: RecordStorage,
@@ -113,6 +114,7 @@ export class DocumentStore {
 
   /** Repeats the writes that have failed, for example on a disk that was full. */
   async flushUnsavedDocuments(): Promise<void> {
+    await Promise.allSettled([this.lastWrite]);
     const documentByPath = new Map<string, StoredDocument>();
     for (const path of this.unsavedPaths) {
       const document = this.getDocument(path);
@@ -177,6 +179,7 @@ export class DocumentStore {
     }
     // Requested first, so that writes made by change handlers reach the disk after this one.
     const write = this.writeToDisk(documentByPath);
+    this.lastWrite = write;
     this.setInMemory(documentByPath);
     await write;
   }
