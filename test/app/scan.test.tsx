@@ -78,6 +78,30 @@ it('starts with an inset rectangle when no page is found', async () => {
   });
 });
 
+it('saves the uncropped photo after "Use whole photo"', async () => {
+  const { phone, bookingId } = await openScanner();
+  await capturePage();
+
+  await pressButton('Use whole photo');
+  await pressButton('Save scan');
+
+  const [{ remoteKey }] = await waitForMediaItems(server, bookingId, 1);
+  const { width, height } = decode(phone.mediaStore.readUpload(remoteKey));
+  expect({ width, height }).toEqual(phone.camera.photoSize);
+});
+
+it('restores the detected corners after "Reset corners"', async () => {
+  await openScanner();
+  await capturePage();
+  await pressButton('Use whole photo');
+
+  await pressButton('Reset corners');
+
+  expect(getTopLeftCorner()).toHaveAccessibilityValue({
+    text: '25% across, 15% down',
+  });
+});
+
 it('moves a corner through an accessibility action', async () => {
   await openScanner(EMPTY_DESK);
   await capturePage();

@@ -14,6 +14,13 @@ export const INSET_CORNERS: Quadrilateral = [
   { x: 0.1, y: 0.9 },
 ];
 
+export const WHOLE_PHOTO_CORNERS: Quadrilateral = [
+  { x: 0, y: 0 },
+  { x: 1, y: 0 },
+  { x: 1, y: 1 },
+  { x: 0, y: 1 },
+];
+
 /** Below this, a corner is almost on a neighbour or on the line between its neighbours. */
 const MIN_CROSS_PRODUCT = 0.01;
 

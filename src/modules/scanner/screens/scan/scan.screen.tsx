@@ -89,8 +89,10 @@ function CaptureView({
 
 function AdjustView({
   scan,
+  isWholePhoto,
   cropPercentage,
   adjustCorner,
+  toggleWholePhoto,
   retakeScan,
   saveScan,
 }: ScanViewModel & { scan: UnsavedScan }): ReactElement {
@@ -110,6 +112,14 @@ function AdjustView({
           source={scan.source}
           corners={scan.corners}
           onMoveCorner={adjustCorner}
+        />
+        <Button
+          label={isWholePhoto ? 'Reset corners' : 'Use whole photo'}
+          icon={isWholePhoto ? 'contract-outline' : 'expand-outline'}
+          variant="text"
+          size="medium"
+          isDisabled={saveScan.isRunning}
+          onPress={toggleWholePhoto}
         />
         {saveScan.isRunning && <CropProgress percentage={cropPercentage} />}
       </Column>

@@ -24,7 +24,11 @@ import {
 import { isLimitReached } from '../../../media/utils/media-item.util';
 import { JPEG_QUALITY } from '../../../media/utils/photo-encoding.util';
 import { cropPage } from '../../crop/crop-page';
-import { INSET_CORNERS, moveCorner } from '../../utils/page-corners.util';
+import {
+  INSET_CORNERS,
+  moveCorner,
+  WHOLE_PHOTO_CORNERS,
+} from '../../utils/page-corners.util';
 import { readScanSource, type ScanSource } from '../../utils/scan-source.util';
 
 export interface UnsavedScan {
@@ -38,9 +42,12 @@ export interface ScanViewModel {
   isLimitReached: boolean;
   /** Null while the viewfinder shows. */
   scan: UnsavedScan | null;
+  isWholePhoto: boolean;
   cropPercentage: number;
   capturePage: Action;
   adjustCorner: (cornerIndex: number, corner: Point) => void;
+  /** Switches between the whole photo and the initial corners. */
+  toggleWholePhoto: () => void;
   retakeScan: () => void;
   saveScan: Action<[scan: UnsavedScan]>;
 }
@@ -53,11 +60,12 @@ export function useScanViewModel(target: MediaTarget): ScanViewModel {
   const camera = useCameraSession<DocumentCameraHandle>();
   const [scan, setScan] = useState<UnsavedScan | null>(null);
   const [cropPercentage, setCropPercentage] = useState(0);
+  const isWholePhoto = scan?.corners === WHOLE_PHOTO_CORNERS;
 
   const capturePage = useAction(async () => {
     const item = createMediaItem(session.driverId, 'document', target);
     const source = await camera.capturePhoto(readScanSource);
-    setScan({ item, source, corners: source.detectedCorners ?? INSET_CORNERS });
+    setScan({ item, source, corners: getInitialCorners(source) });
   });
 
   const saveScan = useAction(async ({ item, source, corners }: UnsavedScan) => {
@@ -85,21 +93,30 @@ export function useScanViewModel(target: MediaTarget): ScanViewModel {
     },
   );
 
+  function updateCorners(
+    getCorners: (current: UnsavedScan) => Quadrilateral,
+  ): void {
+    setScan(current => current && { ...current, corners: getCorners(current) });
+  }
+
   return {
     camera,
     isLimitReached: isLimitReached(items, 'document'),
     scan,
+    isWholePhoto,
     cropPercentage,
     capturePage,
     adjustCorner: (cornerIndex, corner) =>
-      setScan(
-        current =>
-          current && {
-            ...current,
-            corners: moveCorner(current.corners, cornerIndex, corner),
-          },
+      updateCorners(({ corners }) => moveCorner(corners, cornerIndex, corner)),
+    toggleWholePhoto: () =>
+      updateCorners(({ source }) =>
+        isWholePhoto ? getInitialCorners(source) : WHOLE_PHOTO_CORNERS,
       ),
     retakeScan: () => setScan(null),
     saveScan,
   };
+}
+
+function getInitialCorners(source: ScanSource): Quadrilateral {
+  return source.detectedCorners ?? INSET_CORNERS;
 }
