@@ -96,6 +96,31 @@ describe('a thread', () => {
     expect(database.readCount).toBeLessThanOrEqual(60);
   });
 
+  it('says that earlier messages need signal', async () => {
+    putControllerThread(15);
+    const phone = await signInToFakeDatabase(database);
+    await waitForStoredMessageCount(phone, 10);
+    phone.network.setMode('offline');
+
+    await openThread('Controller');
+
+    expect(await screen.findByText(/^Any earlier messages/)).toBeVisible();
+  });
+
+  it('offers a retry when its listener fails', async () => {
+    putControllerThread(1);
+    const phone = await signInToFakeDatabase(database);
+    phone.logger.logError.mockImplementation();
+    await openThread('Controller');
+    await waitForStoredMessageCount(phone, 1);
+    database.failListeners(new Error('unavailable'));
+    putControllerThread(2);
+
+    await pressButton('Couldn’t check for new messages. Retry');
+
+    expect(await screen.findByText('Message 2')).toBeVisible();
+  });
+
   it('loads an earlier page when scrolled to its oldest message', async () => {
     putControllerThread(80);
     const phone = await signInToFakeDatabase(database);
@@ -220,6 +245,16 @@ describe('the driver directory', () => {
 
     expect(await screen.findByText('Tomasz Kowal')).toBeVisible();
     expect(screen.queryByText('Alex Hart')).toBeNull();
+  });
+
+  it('lists the other drivers when one profile is malformed', async () => {
+    database.putRecords(driverProfileCollection, [
+      { id: 'malformed', name: 7, sortName: 'a' },
+    ]);
+
+    await openDirectory();
+
+    expect(await screen.findByText('Tomasz Kowal')).toBeVisible();
   });
 
   it('finds a match for two words beyond the first page', async () => {

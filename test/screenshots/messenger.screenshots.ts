@@ -41,10 +41,7 @@ async function createDriverWithConversations() {
       receivedAt: new Date(Date.now() - ageMs),
     });
   }
-  await server.controller.sendMessage(
-    driverId,
-    'Hi Alex. MP-48213 is ready at bay 2.',
-  );
+  await server.controller.sendMessage(driverId, 'MP-48213 is ready at bay 2.');
   await storeMessage(server, driverId, 'controller', {
     body: 'Loaded and on my way.',
   });

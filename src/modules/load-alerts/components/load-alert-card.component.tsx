@@ -23,45 +23,44 @@ interface LoadAlertCardProps {
   onOpen: (loadAlertId: string) => void;
 }
 
-export const LoadAlertCard = memo(function LoadAlertCard({
-  alert,
-  onOpen,
-}: LoadAlertCardProps): ReactElement {
-  const now = useNow();
-  const { saveAlert, deleteAlert } = useLoadAlertActions(alert.id);
-  const collectionTime = formatDayAndTime(alert.collectAt, now);
-  const weight = formatWeight(alert.weightKg);
-  const saveSwipe: Swipe = {
-    label: 'Save',
-    icon: 'bookmark',
-    tone: 'success',
-    onSwipe: saveAlert,
-  };
-  const deleteSwipe: Swipe = {
-    label: 'Delete',
-    icon: 'trash',
-    tone: 'danger',
-    onSwipe: deleteAlert,
-  };
-  return (
-    <SwipeableCard
-      testID={`load-alert-${alert.id}`}
-      accessibilityLabel={`${alert.fromText} to ${alert.toText}, ${collectionTime}, ${weight}, ${STATUS_PILLS[alert.status].label}`}
-      onPress={() => onOpen(alert.id)}
-      rightSwipe={alert.status === 'saved' ? undefined : saveSwipe}
-      leftSwipe={deleteSwipe}
-    >
-      <LoadAlertHeader alert={alert} now={now} />
-      <Column gap="sm">
-        <Text variant="heading">{formatRoute(alert)}</Text>
-        <Row gap="md" isWrapping>
-          <IconCaption icon="time-outline" text={collectionTime} />
-          <IconCaption icon="cube-outline" text={weight} />
-        </Row>
-      </Column>
-    </SwipeableCard>
-  );
-});
+export const LoadAlertCard = memo(
+  ({ alert, onOpen }: LoadAlertCardProps): ReactElement => {
+    const now = useNow();
+    const { saveAlert, deleteAlert } = useLoadAlertActions(alert.id);
+    const collectionTime = formatDayAndTime(alert.collectAt, now);
+    const weight = formatWeight(alert.weightKg);
+    const saveSwipe: Swipe = {
+      label: 'Save',
+      icon: 'bookmark',
+      tone: 'success',
+      onSwipe: saveAlert,
+    };
+    const deleteSwipe: Swipe = {
+      label: 'Delete',
+      icon: 'trash',
+      tone: 'danger',
+      onSwipe: deleteAlert,
+    };
+    return (
+      <SwipeableCard
+        testID={`load-alert-${alert.id}`}
+        accessibilityLabel={`${alert.fromText} to ${alert.toText}, ${collectionTime}, ${weight}, ${STATUS_PILLS[alert.status].label}`}
+        onPress={() => onOpen(alert.id)}
+        rightSwipe={alert.status === 'saved' ? undefined : saveSwipe}
+        leftSwipe={deleteSwipe}
+      >
+        <LoadAlertHeader alert={alert} now={now} />
+        <Column gap="sm">
+          <Text variant="heading">{formatRoute(alert)}</Text>
+          <Row gap="md" isWrapping>
+            <IconCaption icon="time-outline" text={collectionTime} />
+            <IconCaption icon="cube-outline" text={weight} />
+          </Row>
+        </Column>
+      </SwipeableCard>
+    );
+  },
+);
 
 function IconCaption({
   icon,

@@ -33,8 +33,10 @@ export function useLoadAlertActions(
       return;
     }
     showToast(`Alert ${status}`, {
-      label: 'Undo',
-      onPress: () => restoreStatus.run(previousStatus),
+      action: {
+        label: 'Undo',
+        onPress: () => restoreStatus.run(previousStatus),
+      },
     });
     if (status === 'deleted') {
       onDeleted?.();

@@ -20,50 +20,49 @@ interface ConversationRowProps {
   onOpen: (participant: Participant) => void;
 }
 
-export const ConversationRow = memo(function ConversationRow({
-  summary,
-  onOpen,
-}: ConversationRowProps): ReactElement {
-  const { participant, unreadCount } = summary;
-  const hasUnread = unreadCount > 0;
-  const preview = getPreview(summary).replace(/\s+/g, ' ');
-  const status = getStatus(summary, useNow());
-  const unreadLabel =
-    hasUnread && `${formatBadgeCount({ count: unreadCount })} unread`;
-  return (
-    <Touchable
-      aria-label={[participant.name, unreadLabel, preview, status.label]
-        .filter(Boolean)
-        .join(', ')}
-      onPress={() => onOpen(participant)}
-      style={styles.row}
-    >
-      <ParticipantAvatar participant={participant} />
-      <Column gap="xs" isFlexible>
-        <Row gap="sm">
-          <Text variant="heading" numberOfLines={1} isFlexible>
-            {participant.name}
-          </Text>
-          <Text variant="caption" color={status.color} isTabular>
-            {status.label}
-          </Text>
-        </Row>
-        <Row gap="sm">
-          <Text
-            variant="caption"
-            weight={hasUnread ? 'medium' : 'regular'}
-            color={hasUnread ? 'textPrimary' : 'textSecondary'}
-            numberOfLines={1}
-            isFlexible
-          >
-            {preview}
-          </Text>
-          <CountBadge count={unreadCount} />
-        </Row>
-      </Column>
-    </Touchable>
-  );
-});
+export const ConversationRow = memo(
+  ({ summary, onOpen }: ConversationRowProps): ReactElement => {
+    const { participant, unreadCount } = summary;
+    const hasUnread = unreadCount > 0;
+    const preview = getPreview(summary).replace(/\s+/g, ' ');
+    const status = getStatus(summary, useNow());
+    const unreadLabel =
+      hasUnread && `${formatBadgeCount({ count: unreadCount })} unread`;
+    return (
+      <Touchable
+        aria-label={[participant.name, unreadLabel, preview, status.label]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={() => onOpen(participant)}
+        style={styles.row}
+      >
+        <ParticipantAvatar participant={participant} />
+        <Column gap="xs" isFlexible>
+          <Row gap="sm">
+            <Text variant="heading" numberOfLines={1} isFlexible>
+              {participant.name}
+            </Text>
+            <Text variant="caption" color={status.color} isTabular>
+              {status.label}
+            </Text>
+          </Row>
+          <Row gap="sm">
+            <Text
+              variant="caption"
+              weight={hasUnread ? 'medium' : 'regular'}
+              color={hasUnread ? 'textPrimary' : 'textSecondary'}
+              numberOfLines={1}
+              isFlexible
+            >
+              {preview}
+            </Text>
+            <CountBadge count={unreadCount} />
+          </Row>
+        </Column>
+      </Touchable>
+    );
+  },
+);
 
 function getPreview({
   draftText,

@@ -25,9 +25,7 @@ const DELIVERY_INDICATORS = {
   read: { icon: 'checkmark-done', caption: undefined, iconLabel: 'Read' },
 } as const;
 
-export const MessageRow = memo(function MessageRow(
-  row: ThreadRow,
-): ReactElement {
+export const MessageRow = memo((row: ThreadRow): ReactElement => {
   const { message, deliveryState, isFirstOfDay } = row;
   return (
     <View style={useStyles().row}>

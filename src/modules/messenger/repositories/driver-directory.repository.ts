@@ -37,7 +37,7 @@ export function filterProfiles(
   );
 }
 
-/** Reads one page in name order. An empty `prefix` matches every driver. Rejects without a connection. */
+/** Reads one page in name order, without malformed profiles. An empty `prefix` matches every driver. Rejects without a connection. */
 export async function fetchDirectoryPage(
   database: RemoteDatabase,
   prefix: string,
@@ -58,9 +58,11 @@ export async function fetchDirectoryPage(
     ),
   );
   return {
-    profiles: documents.map(({ id, fields }) =>
-      v.parse(driverProfileCollection.schema, { ...fields, id }),
-    ),
+    profiles: documents
+      .map(({ id, fields }) =>
+        v.safeParse(driverProfileCollection.schema, { ...fields, id }),
+      )
+      .flatMap(result => (result.success ? [result.output] : [])),
     nextCursor: documents.at(DIRECTORY_PAGE_SIZE - 1),
   };
 }

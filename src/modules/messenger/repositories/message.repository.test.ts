@@ -6,6 +6,7 @@ import {
 } from '../../../../test/support/message-fixtures';
 import { openTestSession } from '../../../../test/support/test-session';
 import { HOUR_MS } from '../../../domain/duration';
+import { sortNewestFirst } from '../utils/message-order.util';
 import { prefetchMessages, sendMessage } from './message.repository';
 
 describe('sendMessage', () => {
@@ -81,5 +82,22 @@ describe('prefetchMessages', () => {
     expect(
       fixture.session.records.getRecords(controllerMessageCollection),
     ).toHaveLength(4);
+  });
+
+  it('leaves no gap when more than a page of messages is new', async () => {
+    const fixture = await openTestSession();
+    const messages = Array.from({ length: 15 }, (_, minute) =>
+      buildIncomingMessage(minute),
+    );
+    await fixture.downloadRecords(controllerMessageCollection, [messages[0]]);
+    fixture.database.putRecords(controllerMessageCollection, messages);
+
+    await prefetchMessages(fixture.session, buildConversation(14));
+
+    expect(
+      sortNewestFirst(
+        fixture.session.records.getRecords(controllerMessageCollection),
+      ),
+    ).toMatchObject(messages.slice(5).reverse());
   });
 });

@@ -18,7 +18,7 @@ import { isController, type Participant } from '../utils/participant.util';
 import { getDraftText, saveDraft } from './draft.repository';
 
 const MESSAGE_PAGE_SIZE = 25;
-const PREFETCH_PAGE_SIZE = 10;
+export const PREFETCH_PAGE_SIZE = 10;
 
 export function getMessagesQuery(
   conversationId: string,
@@ -50,6 +50,33 @@ export async function prefetchMessages(
     ...getMessagesQuery(conversation.id, PREFETCH_PAGE_SIZE),
     filters: storedUntil ? [['receivedAt', '>=', storedUntil]] : [],
   });
+  if (storedUntil) {
+    await pruneMessagesBeforeGap(session, conversation.id, storedUntil);
+  }
+}
+
+/** Messages may be missing between `storedUntil` and a full page of newer ones, and a thread must show no gap. */
+async function pruneMessagesBeforeGap(
+  { mirror, records }: DriverSession,
+  conversationId: string,
+  storedUntil: Date,
+): Promise<void> {
+  // A live listener keeps the stored messages contiguous itself.
+  if (
+    mirror.getListener(getMessagesQuery(conversationId)).state.status === 'live'
+  ) {
+    return;
+  }
+  const collection = getMessageCollection(conversationId);
+  const confirmedMessages = records
+    .getRecords(collection)
+    .filter(({ receivedAt }) => receivedAt);
+  const olderIds = confirmedMessages
+    .filter(({ receivedAt }) => receivedAt && receivedAt <= storedUntil)
+    .map(({ id }) => id);
+  if (confirmedMessages.length - olderIds.length >= PREFETCH_PAGE_SIZE) {
+    await records.removeRecords(collection, olderIds);
+  }
 }
 
 /** Enqueues `text`, trimmed. Blank text is ignored. */

@@ -73,19 +73,18 @@ interface ProfileRowProps {
   onOpen: (profile: DriverProfile) => void;
 }
 
-const ProfileRow = memo(function ProfileRow({
-  profile,
-  onOpen,
-}: ProfileRowProps): ReactElement {
-  return (
-    <ListRow
-      title={profile.name}
-      subtitle={profile.companyName}
-      leading={<Avatar name={profile.name} />}
-      lineLimit={1}
-      onPress={() => onOpen(profile)}
-    />
-  );
-});
+const ProfileRow = memo(
+  ({ profile, onOpen }: ProfileRowProps): ReactElement => {
+    return (
+      <ListRow
+        title={profile.name}
+        subtitle={profile.companyName}
+        leading={<Avatar name={profile.name} />}
+        lineLimit={1}
+        onPress={() => onOpen(profile)}
+      />
+    );
+  },
+);
 
 const styles = StyleSheet.create({ results: { flex: 1 } });

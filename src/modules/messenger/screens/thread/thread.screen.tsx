@@ -21,7 +21,7 @@ import { isController } from '../../utils/participant.util';
 import { useThreadViewModel, type ThreadViewModel } from './thread.view-model';
 
 export function ThreadScreen(screenProps: ScreenProps<'Thread'>): ReactElement {
-  // A notice can change the participant of the open route; the key keeps each draft in its own thread.
+  // `navigate` can change the participant of the open route; the key keeps each draft in its own thread.
   return (
     <Thread key={screenProps.route.params.participantId} {...screenProps} />
   );
@@ -36,29 +36,22 @@ function Thread(screenProps: ScreenProps<'Thread'>): ReactElement {
         dismissal="back"
         leading={<ParticipantAvatar participant={viewModel.participant} />}
       />
-      {!viewModel.isOnline && (
-        <View style={styles.banner}>
-          <Banner
-            tone="warning"
-            icon="cloud-offline-outline"
-            message="No signal. Messages will send later."
-          />
-        </View>
-      )}
+      <ThreadBanner {...viewModel} />
       <KeyboardGestureArea
         interpolator="ios"
         textInputNativeID={COMPOSER_INPUT_ID}
-        style={styles.chat}
+        style={styles.flexible}
       >
-        {viewModel.rows.length === 0 ? (
-          <EmptyThread {...viewModel} />
-        ) : (
+        <View style={styles.flexible}>
+          {/* Mounted even when empty: it lifts only for a keyboard that opens after it mounts. */}
           <MessageList
             rows={viewModel.rows}
+            isOffline={viewModel.listener.status === 'offline'}
             nextPage={viewModel.listener.nextPage}
             loadNextPage={viewModel.loadEarlierMessages}
           />
-        )}
+          {viewModel.rows.length === 0 && <EmptyThread {...viewModel} />}
+        </View>
         <Composer
           controls={viewModel.composer}
           isInitiallyFocused={screenProps.route.params.draft !== undefined}
@@ -68,13 +61,45 @@ function Thread(screenProps: ScreenProps<'Thread'>): ReactElement {
   );
 }
 
+function ThreadBanner({
+  isOnline,
+  listener,
+  rows,
+}: ThreadViewModel): ReactElement | null {
+  const areRowsStale = listener.status === 'error' && rows.length > 0;
+  if (isOnline && !areRowsStale) {
+    return null;
+  }
+  return (
+    <View style={styles.banner}>
+      {isOnline ? (
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          message="Couldn’t check for new messages."
+          action={{ label: 'Retry', onPress: listener.restart }}
+        />
+      ) : (
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          message="No signal. Messages will send later."
+        />
+      )}
+    </View>
+  );
+}
+
 function EmptyThread({
   participant,
   hasServerMessages,
   listener,
 }: ThreadViewModel): ReactElement {
   return (
-    <ScrollView contentContainerStyle={useContentStyle()}>
+    <ScrollView
+      style={StyleSheet.absoluteFill}
+      contentContainerStyle={useContentStyle()}
+    >
       <EmptyListState listener={listener}>
         {hasServerMessages ? (
           <EmptyState
@@ -100,5 +125,5 @@ function EmptyThread({
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  chat: { flex: 1 },
+  flexible: { flex: 1 },
 });
