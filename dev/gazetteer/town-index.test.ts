@@ -1,5 +1,5 @@
 import townIndex from '../../src/modules/journeys/data/town-index.json';
-import townRows from '../../src/modules/journeys/data/towns.json';
+import { rows as townRows } from '../../src/modules/journeys/data/towns.json';
 import { buildTownIndex } from './town-index';
 
 it('indexes the spellings, aliases and later words of a row', () => {

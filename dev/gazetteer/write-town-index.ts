@@ -3,7 +3,7 @@
  * Regenerates town-index.json after a change to towns.json or to the search keys.
  */
 import { writeFileSync } from 'node:fs';
-import townRows from '../../src/modules/journeys/data/towns.json';
+import { rows as townRows } from '../../src/modules/journeys/data/towns.json';
 import { buildTownIndex } from './town-index';
 
 writeFileSync(

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../src/domain/duration';
 import { swipeCard } from '../support/browser/swipe';
 import { setUpTestBrowser } from '../support/browser/test-browser';
 import {
@@ -5,6 +6,7 @@ import {
   waitForServerJourney,
 } from '../support/journey-records';
 import { setUpTestServer } from '../support/test-server';
+import { waitUntil } from '../support/wait-until';
 
 const server = setUpTestServer();
 const browser = setUpTestBrowser();
@@ -64,4 +66,33 @@ it('shows three suggestions above the keyboard of a small phone', async () => {
     .nth(2)
     .boundingBox();
   expect(y + height).toBeLessThanOrEqual(viewport.height);
+});
+
+it('reaches the last of 200 journeys while rendering only some of them', async () => {
+  const driver = await server.registerDriver();
+  await Promise.all(
+    Array.from({ length: 200 }, (_, index) =>
+      createJourney(server, driver, {
+        destText: `Depot ${index + 1}`,
+        departAt: new Date(Date.now() + index * HOUR_MS),
+        createdAt: new Date(Date.now() - index * HOUR_MS),
+      }),
+    ),
+  );
+  const phone = await browser.openPhone(driver);
+  const { page } = phone;
+  const nextPageButton = phone.getControl('button', 'Show later journeys');
+  await phone.openTab('Journeys');
+
+  for (let pageIndex = 0; pageIndex < 10; pageIndex += 1) {
+    await nextPageButton.click();
+    await page.locator('[aria-busy="true"]').waitFor({ state: 'hidden' });
+  }
+
+  await page.mouse.move(200, 400);
+  await waitUntil(async () => {
+    await page.mouse.wheel(0, 5000);
+    expect(await page.getByText('Depot 200').count()).toBe(1);
+  });
+  expect(await page.getByTestId(/^journey-/).count()).toBeLessThan(60);
 });

@@ -1,6 +1,6 @@
 import { getDistanceKm, type Coordinates } from '../../../domain/coordinates';
 import type { Place } from '../../../domain/place';
-import townRows from '../data/towns.json';
+import { rows as townRows } from '../data/towns.json';
 import {
   createPlace,
   parseGazetteerRow,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import districtRows from '../data/postcode-districts.json';
-import townRows from '../data/towns.json';
+import { rows as districtRows } from '../data/postcode-districts.json';
+import { rows as townRows } from '../data/towns.json';
 import { createPlace, parseGazetteerRow } from './gazetteer-row';
 import { searchPlaces } from './search-places';
 
@@ -22,7 +22,7 @@ describe('towns', () => {
     ['stratford on avon', 'Stratford-upon-Avon, Warwickshire'],
     ['newcastle', 'Newcastle upon Tyne, England'],
     ['hull', 'Kingston upon Hull, England'],
-    ['keynes', 'Milton Keynes, England'],
+    ['albans', 'St Albans, Hertfordshire'],
     ['bienne', 'Biel/Bienne, Switzerland'],
     ['newport, isle of w', 'Newport, Isle of Wight'],
     ['lille belgium', 'Lille, Flanders, Belgium'],

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '../../../domain/search-text';
-import districtRows from '../data/postcode-districts.json';
+import { rows as districtRows } from '../data/postcode-districts.json';
 import {
   COLUMN_SEPARATOR,
   parseGazetteerRow,

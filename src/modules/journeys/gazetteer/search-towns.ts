@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '../../../domain/search-text';
 import townIndex from '../data/town-index.json';
-import townRows from '../data/towns.json';
+import { rows as townRows } from '../data/towns.json';
 import { parseGazetteerRow, type GazetteerEntry } from './gazetteer-row';
 import { getSearchKey, INDEX_MARKERS } from './town-index-format';
 

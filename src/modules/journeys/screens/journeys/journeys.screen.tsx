@@ -10,7 +10,10 @@ import {
   Screen,
   useContentStyle,
 } from '../../../../shared/components/layout/screen.component';
-import { ConnectionBanner } from '../../../../shared/components/sync/connection-banner.component';
+import {
+  ConnectionBanner,
+  useHasConnectionBanner,
+} from '../../../../shared/components/sync/connection-banner.component';
 import { Button } from '../../../../shared/components/ui/button.component';
 import { spacing } from '../../../../shared/theme/tokens';
 import { formatDay } from '../../../../shared/utils/date-format.util';
@@ -24,6 +27,7 @@ const RENDERED_SCREEN_COUNT = 7;
 export function JourneysScreen(): ReactElement {
   const viewModel = useJourneysViewModel();
   const contentStyle = useContentStyle();
+  const hasConnectionBanner = useHasConnectionBanner();
   const registerButton = (
     <Button
       label="Register journey"
@@ -49,13 +53,7 @@ export function JourneysScreen(): ReactElement {
         initialNumToRender={INITIAL_CARD_COUNT}
         windowSize={RENDERED_SCREEN_COUNT}
         contentContainerStyle={contentStyle}
-        ListHeaderComponent={
-          <>
-            <ConnectionBanner />
-            <View />
-          </>
-        }
-        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={hasConnectionBanner ? ConnectionBanner : null}
         ListEmptyComponent={
           <EmptyListState listener={viewModel.listener}>
             <EmptyState
@@ -82,8 +80,6 @@ export function JourneysScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Replaces the list's gap, which would remain without a banner, with one before the header's empty view.
-  header: { gap: spacing.md, marginBottom: -spacing.md },
   action: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
