@@ -28,6 +28,7 @@ export function startServer(
 ): ServerProcess {
   const [program, ...programArguments] = command.split(' ');
   const child = spawn(program, programArguments, { detached: true });
+  child.on('exit', () => stopProcessGroup(child.pid!));
   return {
     ready: new Promise(resolve => {
       for (const input of [child.stdout, child.stderr]) {
@@ -40,10 +41,15 @@ export function startServer(
       }
     }),
     closed: once(child, 'close').then(() => name),
-    stop() {
-      if (child.pid && child.exitCode === null && child.signalCode === null) {
-        process.kill(-child.pid, 'SIGINT');
-      }
-    },
+    stop: () => child.kill(),
   };
+}
+
+/** Ends what a server has left running, such as Metro's download of its DevTools. */
+function stopProcessGroup(groupId: number): void {
+  try {
+    process.kill(-groupId);
+  } catch {
+    // The group is empty.
+  }
 }

@@ -1,6 +1,6 @@
 import type { Coordinates } from '../../src/domain/coordinates';
 import type { Point } from '../../src/domain/quadrilateral';
-import townRows from '../../src/modules/journeys/data/towns.json';
+import { rows as townRows } from '../../src/modules/journeys/data/towns.json';
 import { parseGazetteerRow } from '../../src/modules/journeys/gazetteer/gazetteer-row';
 
 export const MAP_SIZE = { width: 400, height: 340 };

@@ -1,6 +1,9 @@
+import { createId } from '../../src/core/utils/id.util';
 import { createTestLogin, DRIVER_LOGINS } from '../test-logins';
 import type { SampleDriver } from './seed-driver';
 import { SITES } from './sites';
+
+const LINKED_JOURNEY_ID = createId();
 
 const TOWNS = {
   birmingham: { text: 'Birmingham, England', lat: 52.481, lng: -1.9 },
@@ -21,7 +24,7 @@ export const DOMESTIC_DRIVER: SampleDriver = {
   availability: 'available',
   journeys: [
     {
-      id: 'leeds-birmingham',
+      id: LINKED_JOURNEY_ID,
       origin: TOWNS.leeds,
       destination: TOWNS.birmingham,
       departOffsetHours: 22,
@@ -29,7 +32,7 @@ export const DOMESTIC_DRIVER: SampleDriver = {
       capacityPallets: 3,
     },
     {
-      id: 'bristol-leicester',
+      id: createId(),
       origin: TOWNS.bristol,
       destination: TOWNS.leicester,
       departOffsetHours: 51,
@@ -87,7 +90,7 @@ export const DOMESTIC_DRIVER: SampleDriver = {
       weightKg: 265,
       specialInstructions:
         'Keep dry. Call each site 20 minutes before you arrive.',
-      journeyId: 'leeds-birmingham',
+      journeyId: LINKED_JOURNEY_ID,
       pickups: ['leeds', 'sheffield'],
       deliveries: ['nottingham', 'derby', 'birmingham'],
       startOffsetHours: 23,
@@ -151,7 +154,7 @@ export const EUROPEAN_DRIVER: SampleDriver = {
   availability: 'extended',
   journeys: [
     {
-      id: 'hamburg-poznan',
+      id: createId(),
       origin: TOWNS.hamburg,
       destination: TOWNS.poznan,
       departOffsetHours: 46,

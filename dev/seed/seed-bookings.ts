@@ -52,7 +52,7 @@ export async function seedBooking(
     ...details
   }: SampleBooking,
 ): Promise<void> {
-  const ids = { bookingId: details.reference, driverId: driver.userId };
+  const ids = { bookingId: createId(), driverId: driver.userId };
   const stops = scheduleStops(
     [
       ...pickups.map(siteId => ({ kind: 'pickup' as const, siteId })),
