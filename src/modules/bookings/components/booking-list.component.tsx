@@ -4,11 +4,10 @@ import {
   Screen,
   useContentStyle,
 } from '../../../shared/components/layout/screen.component';
-import { ConnectionBanner } from '../../../shared/components/sync/connection-banner.component';
 import {
-  useIsOnline,
-  useUnsentSelection,
-} from '../../../shared/hooks/use-sync.hook';
+  ConnectionBanner,
+  useHasConnectionBanner,
+} from '../../../shared/components/sync/connection-banner.component';
 import { BookingCard } from './booking-card.component';
 
 /** A little more than one screen of cards. */
@@ -26,10 +25,7 @@ export function BookingList({
   footer,
 }: BookingListProps): ReactElement {
   const contentStyle = useContentStyle();
-  const isOnline = useIsOnline();
-  const hasFailures = useUnsentSelection(entries =>
-    entries.some(entry => entry.state === 'failed'),
-  );
+  const hasBanner = useHasConnectionBanner();
   return (
     <Screen>
       <FlatList
@@ -39,9 +35,7 @@ export function BookingList({
         initialNumToRender={INITIAL_CARD_COUNT}
         contentContainerStyle={contentStyle}
         // An empty header would still add a gap above the first card.
-        ListHeaderComponent={
-          !isOnline || hasFailures ? <ConnectionBanner /> : null
-        }
+        ListHeaderComponent={hasBanner ? <ConnectionBanner /> : null}
         ListEmptyComponent={emptyState}
         ListFooterComponent={footer}
       />

@@ -37,17 +37,17 @@ export function useBookings(): LocalBooking[] {
   const events = useRecords(milestoneEventCollection);
   const pods = useRecords(podCollection);
   const stopChoices = useRecords(stopChoiceCollection);
-  return useMemo(
-    () =>
-      bookings.map(booking =>
-        createLocalBooking(booking, {
-          events: filterByBooking(events, booking.id),
-          pods: filterByBooking(pods, booking.id),
-          chosenStopId: stopChoices.find(({ id }) => id === booking.id)?.stopId,
-        }),
-      ),
-    [bookings, events, pods, stopChoices],
-  );
+  return useMemo(() => {
+    const eventsByBookingId = groupByBooking(events);
+    const podsByBookingId = groupByBooking(pods);
+    return bookings.map(booking =>
+      createLocalBooking(booking, {
+        events: eventsByBookingId.get(booking.id) ?? [],
+        pods: podsByBookingId.get(booking.id),
+        chosenStopId: stopChoices.find(({ id }) => id === booking.id)?.stopId,
+      }),
+    );
+  }, [bookings, events, pods, stopChoices]);
 }
 
 /** Returns the ids of the bookings that have unsent work, the longest waiting first. */
@@ -62,4 +62,16 @@ function filterByBooking<TRecord extends { bookingId: string }>(
   bookingId: string,
 ): TRecord[] {
   return records.filter(record => record.bookingId === bookingId);
+}
+
+function groupByBooking<TRecord extends { bookingId: string }>(
+  records: readonly TRecord[],
+): Map<string, TRecord[]> {
+  const recordsByBookingId = new Map<string, TRecord[]>();
+  for (const record of records) {
+    const group = recordsByBookingId.get(record.bookingId) ?? [];
+    group.push(record);
+    recordsByBookingId.set(record.bookingId, group);
+  }
+  return recordsByBookingId;
 }

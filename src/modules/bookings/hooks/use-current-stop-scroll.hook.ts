@@ -17,7 +17,7 @@ export function useCurrentStopScroll({ status, nextMilestone }: LocalBooking): {
 } {
   const { height } = useWindowDimensions();
   const listRef = useRef<FlatList<Stop>>(null);
-  const lastScrollKeyRef = useRef('');
+  const scrolledStopIdRef = useRef<string>(undefined);
   const stopId = nextMilestone?.stop.id;
 
   useEffect(() => {
@@ -27,11 +27,10 @@ export function useCurrentStopScroll({ status, nextMilestone }: LocalBooking): {
   }, [stopId]);
 
   function handleCurrentStopLayout({ nativeEvent }: LayoutChangeEvent): void {
-    const scrollKey = `${stopId}/${height}`;
-    if (lastScrollKeyRef.current === scrollKey) {
+    if (scrolledStopIdRef.current === stopId) {
       return;
     }
-    lastScrollKeyRef.current = scrollKey;
+    scrolledStopIdRef.current = stopId;
     const top = nativeEvent.layout.y;
     // Before the first milestone, the special instructions above the stop must stay in view.
     const shouldScroll =

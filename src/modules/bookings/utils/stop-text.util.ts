@@ -23,6 +23,13 @@ export function formatAddress({ address }: Stop): string {
   return address.replace(UK_POSTCODE_PATTERN, `$1${NO_BREAK_SPACE}$2`);
 }
 
+/** "Sam Rowe · 0161 496 0732", with the number on one line. */
+export function formatContact({ contactName, contactPhone }: Stop): string {
+  return [contactName, contactPhone.replaceAll(' ', NO_BREAK_SPACE)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 /** "ETA 11:25 · in 43 min" or "ETA 11:25 · passed". */
 export function describeEta(etaAt: Date, now: Date): Deadline {
   const remainingMinutes = getMinuteIndex(etaAt) - getMinuteIndex(now);
@@ -61,7 +68,8 @@ export function describeDueTime(
 
 export function isAwaitingArrival(booking: Booking, stop: Stop): boolean {
   return (
-    booking.status !== 'cancelled' && !getStopMilestones(booking, stop).arrival
+    booking.status !== 'cancelled' &&
+    !booking.milestones.some(milestone => milestone.stopId === stop.id)
   );
 }
 

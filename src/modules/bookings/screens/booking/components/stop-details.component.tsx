@@ -20,6 +20,7 @@ import {
 import {
   describeDueTime,
   formatAddress,
+  formatContact,
   formatTimeOnSite,
   isAwaitingArrival,
 } from '../../../utils/stop-text.util';
@@ -78,9 +79,7 @@ export function StopDetails({
               {formatAddress(stop)}
             </Text>
             <Text variant="caption" weight="medium" selectable>
-              {[stop.contactName, stop.contactPhone]
-                .filter(Boolean)
-                .join(' · ')}
+              {formatContact(stop)}
             </Text>
           </Column>
           {isOnSite && callContact && (
@@ -128,7 +127,7 @@ function StopMilestones({
   now,
 }: StopDetailsProps & { now: Date }): ReactElement | null {
   const { arrival, completion } = getStopMilestones(booking, stop);
-  if (arrival === undefined) {
+  if (!arrival && !completion) {
     return null;
   }
   const timeOnSite = formatTimeOnSite(booking, stop, now);
@@ -141,12 +140,14 @@ function StopMilestones({
   return (
     <Column gap="sm">
       <Divider />
-      <MilestoneRow
-        booking={booking}
-        milestone={arrival}
-        detail={arrivalDetail}
-        now={now}
-      />
+      {arrival && (
+        <MilestoneRow
+          booking={booking}
+          milestone={arrival}
+          detail={arrivalDetail}
+          now={now}
+        />
+      )}
       {completion && (
         <MilestoneRow booking={booking} milestone={completion} now={now} />
       )}
