@@ -4,7 +4,7 @@ import type { Journey } from '../../../src/domain/journey';
 import { formatRoute } from '../../../src/modules/journeys/utils/journey-format.util';
 import { scheduleStops, type RouteStop } from '../../seed/route-schedule';
 import { useController } from '../hooks/use-controller.hook';
-import { DateTimeField } from './date-time-field.component';
+import { DateTimeField, Field, WeightField } from './field.component';
 import { RequestForm, type FormFields } from './request-form.component';
 import { RouteEditor } from './route-editor.component';
 
@@ -53,43 +53,33 @@ export function BookingForm({
       sendRequest={sendBooking}
     >
       <div className="row">
-        <label className="grow">
-          Reference
-          <input name="reference" defaultValue={defaultReference} required />
-        </label>
-        <label className="grow">
-          Consignment
-          <input name="consignmentDesc" defaultValue="Machine parts" required />
-        </label>
+        <Field
+          label="Reference"
+          name="reference"
+          defaultValue={defaultReference}
+        />
+        <Field
+          label="Consignment"
+          name="consignmentDesc"
+          defaultValue="Machine parts"
+        />
       </div>
       <div className="row">
-        <label className="grow">
-          Pieces
-          <input
-            name="pieces"
-            type="number"
-            min={0}
-            defaultValue={2}
-            required
-          />
-        </label>
-        <label className="grow">
-          Weight (kg)
-          <input
-            name="weightKg"
-            type="number"
-            min={0}
-            step="any"
-            defaultValue={340}
-            required
-          />
-        </label>
+        <Field
+          label="Pieces"
+          name="pieces"
+          type="number"
+          min={0}
+          defaultValue={2}
+        />
+        <WeightField />
         <DateTimeField label="First pickup" name="firstArrivalAt" />
       </div>
-      <label>
-        Special instructions
-        <input name="specialInstructions" />
-      </label>
+      <Field
+        label="Special instructions"
+        name="specialInstructions"
+        required={false}
+      />
       <label>
         Linked journey
         <select name="journeyId">

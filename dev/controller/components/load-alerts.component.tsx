@@ -10,7 +10,7 @@ import { formatDayAndTime } from '../../../src/shared/utils/date-format.util';
 import { formatWeight } from '../../../src/shared/utils/number-format.util';
 import { useController } from '../hooks/use-controller.hook';
 import { useLiveRecords } from '../hooks/use-live-records.hook';
-import { DateTimeField } from './date-time-field.component';
+import { DateTimeField, Field, WeightField } from './field.component';
 import { Pill } from './pill.component';
 import { RequestForm, type FormFields } from './request-form.component';
 
@@ -50,28 +50,12 @@ export function LoadAlerts({
         sendRequest={sendLoadAlert}
       >
         <div className="row">
-          <label className="grow">
-            From
-            <input name="fromText" defaultValue="Stockport SK4" required />
-          </label>
-          <label className="grow">
-            To
-            <input name="toText" defaultValue="Leicester LE3" required />
-          </label>
+          <Field label="From" name="fromText" defaultValue="Stockport SK4" />
+          <Field label="To" name="toText" defaultValue="Leicester LE3" />
         </div>
         <div className="row">
           <DateTimeField label="Collection" name="collectAt" />
-          <label className="grow">
-            Weight (kg)
-            <input
-              name="weightKg"
-              type="number"
-              min={0}
-              step="any"
-              defaultValue={220}
-              required
-            />
-          </label>
+          <WeightField />
         </div>
       </RequestForm>
       <ul className="stack">
