@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import type { DriverSession } from '../../core/session/driver-session';
+import { isShallowEqual } from '../../core/utils/shallow-equal.util';
 import { useSession } from '../context/session.context';
 
 /**
@@ -17,7 +18,11 @@ export function useSessionQuery<TData extends object, TSelection>(
   const queryClient = useQueryClient();
   const readCurrentData = (): TData => readData(session);
   const refreshQuery = useLatestCallback(() => {
-    queryClient.setQueryData<object>([topic], readCurrentData());
+    const currentData = readCurrentData();
+    // `setQueryData` updates every observer of the topic, so only the first subscriber calls it.
+    if (!isShallowEqual(queryClient.getQueryData([topic]), currentData)) {
+      queryClient.setQueryData<object>([topic], currentData);
+    }
   });
 
   useEffect(() => {

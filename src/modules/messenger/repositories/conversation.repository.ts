@@ -8,7 +8,7 @@ import {
   type Conversation,
 } from '../../../domain/conversation';
 import { getMessageCollection, type Message } from '../../../domain/message';
-import { sortNewestFirst } from '../utils/message-order.util';
+import { findNewestMessage } from '../utils/message-order.util';
 import { createParticipant, type Participant } from '../utils/participant.util';
 import { getMessageTime } from '../utils/thread-rows.util';
 import { draftCollection } from './draft.repository';
@@ -80,7 +80,7 @@ function getThreadSummary(
   );
   const draft = records.getRecord(draftCollection, participantId);
   const messages = records.getRecords(getMessageCollection(conversationId));
-  const newestMessage = sortNewestFirst(messages).at(0);
+  const newestMessage = findNewestMessage(messages);
   const failedMessage = messages.find(
     ({ syncState }) => syncState === 'failed',
   );

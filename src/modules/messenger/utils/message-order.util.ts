@@ -10,11 +10,17 @@ const UNCONFIRMED_TIME_MS = Number.MAX_SAFE_INTEGER;
 export function sortNewestFirst<TMessage extends Message>(
   messages: readonly TMessage[],
 ): TMessage[] {
-  return [...messages].sort(
-    (first, second) =>
-      getReceivedTimeMs(second) - getReceivedTimeMs(first) ||
-      second.sentAt.getTime() - first.sentAt.getTime() ||
-      (first.id < second.id ? 1 : -1),
+  return [...messages].sort(compareNewestFirst);
+}
+
+/** Returns the first message of `sortNewestFirst`, without sorting. */
+export function findNewestMessage<TMessage extends Message>(
+  messages: readonly TMessage[],
+): TMessage | undefined {
+  return messages.reduce<TMessage | undefined>(
+    (newest, message) =>
+      newest && compareNewestFirst(newest, message) < 0 ? newest : message,
+    undefined,
   );
 }
 
@@ -22,8 +28,16 @@ export function sortNewestFirst<TMessage extends Message>(
 export function getLatestReceivedAt(
   messages: readonly Message[],
 ): Date | undefined {
-  return sortNewestFirst(messages).find(message => message.receivedAt)
+  return findNewestMessage(messages.filter(message => message.receivedAt))
     ?.receivedAt;
+}
+
+function compareNewestFirst(first: Message, second: Message): number {
+  return (
+    getReceivedTimeMs(second) - getReceivedTimeMs(first) ||
+    second.sentAt.getTime() - first.sentAt.getTime() ||
+    (first.id < second.id ? 1 : -1)
+  );
 }
 
 function getReceivedTimeMs({ receivedAt }: Message): number {
