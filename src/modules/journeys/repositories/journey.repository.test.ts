@@ -3,6 +3,7 @@ import { openTestSession } from '../../../../test/support/test-session';
 import { HOUR_MS } from '../../../domain/duration';
 import { journeyCollection } from '../../../domain/journey';
 import { EMPTY_PLACE } from '../../../domain/place';
+import { getNextRevision } from '../../../domain/revision';
 import { getJourneyDetails } from '../utils/journey-details.util';
 import {
   deleteJourney,
@@ -76,7 +77,7 @@ it('supersedes a revision that arrived after the journey was opened', async () =
 
   expect(
     session.records.getRecord(journeyCollection, 'journey-1').revision,
-  ).toBe(revision + 1);
+  ).toBe(getNextRevision(revision, new Date()));
 });
 
 it('saves a journey that was pruned while it was open', async () => {
