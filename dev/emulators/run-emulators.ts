@@ -69,7 +69,8 @@ const firebaseProcess = spawn(
         ['emulators:exec', quote(['env', `TMPDIR=${tmpdir()}`, ...command])]
       : ['emulators:start']),
     '--only=auth,firestore,functions',
-    '--log-verbosity=QUIET',
+    // The Functions SDK logs a line per call. After a failure, firebase-debug.log has them all.
+    `--log-verbosity=${command.length > 0 ? 'SILENT' : 'QUIET'}`,
     `--project=${DEMO_PROJECT_ID}`,
     `--config=${configPath}`,
   ],

@@ -38,11 +38,14 @@ export function useNotices(): void {
 
   const showNotice = useLatestCallback((message: PushMessage) => {
     const route = getNoticeRoute(message, driverId);
-    const text = `${message.title}\n${message.body}`;
+    const { title, body } = message;
     if (!isRouteOpen(route)) {
-      showToast(text, { label: 'View', onPress: () => openNotice(message) });
+      showToast(body, {
+        title,
+        action: { label: 'View', onPress: () => openNotice(message) },
+      });
     } else if (!INLINE_NOTICE_TYPES.includes(message.type)) {
-      showToast(text);
+      showToast(body, { title });
     }
   });
 

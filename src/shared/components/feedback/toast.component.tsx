@@ -16,6 +16,9 @@ import { Touchable } from '../ui/touchable.component';
 const SHORT_VISIBILITY_MS = 3 * SECOND_MS;
 const LONG_VISIBILITY_MS = 6 * SECOND_MS;
 
+/** Clears the app bar. */
+const TOP_OFFSET = sizes.primaryAction + spacing.sm;
+
 /** Clears the tab bar, or a screen's fixed action. */
 const BOTTOM_OFFSET = sizes.primaryAction + spacing.xxl;
 
@@ -24,14 +27,20 @@ interface ToastAction {
   onPress: () => void;
 }
 
-type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
+interface ToastOptions {
+  /** Makes the toast a notice. It arrives unasked, so it appears at the top, away from the thumb. */
+  title?: string;
+  action?: ToastAction;
+}
 
-export function showToast(message: string, action?: ToastAction): void {
+type ToastParams = ToastConfigParams<ToastOptions>;
+
+export function showToast(message: string, options?: ToastOptions): void {
   presentToast(
     'info',
     message,
-    action ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
-    action,
+    options ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
+    options,
   );
 }
 
@@ -47,10 +56,18 @@ function presentToast(
   type: 'info' | 'error',
   message: string,
   visibilityTime: number,
-  action?: ToastAction,
+  options: ToastOptions = {},
 ): void {
-  Toast.show({ type, text1: message, visibilityTime, props: { action } });
-  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    type,
+    text1: message,
+    visibilityTime,
+    position: options.title ? 'top' : 'bottom',
+    props: options,
+  });
+  AccessibilityInfo.announceForAccessibility(
+    options.title ? `${options.title}. ${message}` : message,
+  );
 }
 
 const toastConfig: ToastConfig = {
@@ -66,7 +83,7 @@ export function ToastHost(): ReactElement {
     <Toast
       config={toastConfig}
       type="info"
-      position="bottom"
+      topOffset={insets.top + TOP_OFFSET}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
       animationConfig={{ type: 'timing', duration }}
     />
@@ -77,7 +94,7 @@ function ToastBody({
   type,
   text1,
   isVisible,
-  props: { action },
+  props: { title, action },
 }: ToastParams): ReactElement | null {
   const styles = useStyles();
   if (!isVisible) {
@@ -87,7 +104,16 @@ function ToastBody({
     <View style={styles.toast}>
       {type === 'error' && <Icon name="alert-circle" color="accent" />}
       <View style={styles.message}>
-        <Text weight="medium" color="onBrand">
+        {title ? (
+          <Text weight="bold" color="onBrand">
+            {title}
+          </Text>
+        ) : null}
+        <Text
+          variant={title ? 'caption' : 'body'}
+          weight="medium"
+          color="onBrand"
+        >
           {text1}
         </Text>
       </View>
