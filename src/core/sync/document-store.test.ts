@@ -1,3 +1,4 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import * as v from 'valibot';
 import { buildBooking, buildDriver } from '../../../test/support/builders';
 import { buildMilestoneDraft } from '../../../test/support/entry-drafts';
@@ -39,6 +40,28 @@ describe('after a write has failed on a full disk', () => {
     await fixture.restartProcess();
 
     expect(fixture.session.records.getRecords(collection)).toHaveLength(1);
+  });
+
+  it('keeps the order of actions while the write is repeated', async () => {
+    await failOnFullDisk(() =>
+      fixture.downloadRecords(bookingCollection, [buildBooking()]),
+    );
+    jest
+      .spyOn(fixture.storage, 'setMany')
+      .mockImplementation(() => flushPromises());
+    const actionNumbers = [];
+    const enqueueAction = actionNumber =>
+      fixture.session.queue.enqueue(() => {
+        actionNumbers.push(actionNumber);
+        return [];
+      });
+
+    await Promise.all([
+      enqueueAction(1).then(() => enqueueAction(3)),
+      enqueueAction(2),
+    ]);
+
+    expect(actionNumbers).toEqual([1, 2, 3]);
   });
 
   it('stores the booking before it confirms an action', async () => {

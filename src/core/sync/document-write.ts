@@ -52,8 +52,11 @@ export function isWriteApplied(
       Number(writeFields[revisionField])
     );
   }
-  return fieldNames.every(name =>
-    isDeepEqual(documentFields[name], writeFields[name]),
+  // The server keeps the time of the first offer response, which may have come from another phone.
+  return fieldNames.every(
+    name =>
+      name === 'respondedAt' ||
+      isDeepEqual(documentFields[name], writeFields[name]),
   );
 }
 

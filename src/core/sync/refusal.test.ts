@@ -68,6 +68,22 @@ it('treats a refused write that a later revision supersedes as sent', async () =
   expect(fixture.session.queue.getEntries()).toEqual([]);
 });
 
+it('treats an acceptance that the server holds with another time as sent', async () => {
+  await sendDrafts({
+    kind: 'offer-response',
+    title: 'Booking accepted',
+    detail: 'MP-48213',
+    writes: [
+      {
+        path: 'bookings/booking-1',
+        fields: { offerResponse: 'accepted', respondedAt: new Date(0) },
+      },
+    ],
+  });
+
+  expect(fixture.session.queue.getEntries()).toEqual([]);
+});
+
 it('keeps a refused entry pending if the server cannot be read', async () => {
   jest
     .spyOn(fixture.database, 'getDocument')

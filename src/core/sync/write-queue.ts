@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { getMediaPath } from '../utils/media-path.util';
 import { SYNC_TOPIC } from './change-emitter';
 import {
@@ -15,6 +16,7 @@ import { sendNextBatch } from './write-replay';
 /** The one path by which a driver's actions reach the server. */
 export class WriteQueue {
   private readonly loops: Record<QueueName, ReplayLoop>;
+  private readonly enqueueMutex = new Mutex();
   private unsentCache = { version: -1, entries: [] as QueueEntry[] };
 
   constructor(private readonly context: SyncContext) {
@@ -44,9 +46,11 @@ export class WriteQueue {
    * a repository validates: it returns no draft for a repeated tap and throws `ActionError` to refuse.
    */
   async enqueue(createDrafts: () => EntryDraft[]): Promise<void> {
-    // After a restart, the action is visible only if the record that it changes is on disk too.
-    await this.context.documents.flushUnsavedDocuments();
-    const entries = await this.context.outbox.addEntries(createDrafts);
+    const entries = await this.enqueueMutex.runExclusive(async () => {
+      // After a restart, the action is visible only if the record that it changes is on disk too.
+      await this.context.documents.flushUnsavedDocuments();
+      return this.context.outbox.addEntries(createDrafts);
+    });
     new Set(entries.map(getQueueName)).forEach(
       queueName => void this.loops[queueName].run(),
     );
