@@ -4,5 +4,11 @@ import { Platform } from 'react-native';
 import { fetchWithoutTimers } from './timer-free-fetch';
 
 if (Platform.OS === 'android') {
-  Object.assign(globalThis, { fetch: fetchWithoutTimers });
+  // The first read of these classes loads their polyfill, which installs nothing once `fetch` is set.
+  Object.assign(globalThis, {
+    Headers,
+    Request,
+    Response,
+    fetch: fetchWithoutTimers,
+  });
 }
