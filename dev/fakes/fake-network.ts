@@ -14,6 +14,7 @@ export type NetworkMode = 'online' | 'offline' | 'stalled';
 export class FakeNetwork implements Connectivity {
   private readonly connectivityHandlers = new Set<() => void>();
   private readonly modeHandlers = new Set<() => void>();
+  private readonly abortHandlers: (() => void)[] = [];
 
   constructor(private mode: NetworkMode = 'online') {}
 
@@ -52,8 +53,15 @@ export class FakeNetwork implements Connectivity {
       case 'offline':
         return Promise.reject(offlineError);
       case 'stalled':
-        return new Promise(() => {});
+        return new Promise((_resolve, reject) => {
+          this.abortHandlers.push(() => reject(offlineError));
+        });
     }
+  }
+
+  /** Rejects the stalled requests, whose timeout timers would otherwise outlive a test. */
+  abortStalledRequests(): void {
+    this.abortHandlers.splice(0).forEach(handler => handler());
   }
 
   wrapAuth(auth: AuthClient): AuthClient {

@@ -175,6 +175,7 @@ beforeEach(() => {
 afterEach(async () => {
   for (const phone of phones.splice(0)) {
     await phone.killApp();
+    phone.network.abortStalledRequests();
     phone.mediaStore.removeUploads();
   }
 });

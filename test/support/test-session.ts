@@ -75,6 +75,7 @@ export async function openTestSession() {
 afterEach(async () => {
   for (const fixture of fixtures.splice(0)) {
     await fixture.session?.close();
+    fixture.network.abortStalledRequests();
     fixture.mediaStore.removeUploads();
   }
 });
