@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { bookingCollection, type Booking } from '../../src/domain/booking';
 import { journeyCollection, type Journey } from '../../src/domain/journey';
-import {
-  milestoneEventCollection,
-  STOP_MILESTONES,
-} from '../../src/domain/milestone';
+import { milestoneEventCollection } from '../../src/domain/milestone';
 import {
   buildAcceptedBooking,
   buildJourney,
   buildMilestoneEvent,
+  listRouteMilestones,
 } from '../support/builders';
 import { storeRecords } from './admin-project';
 
@@ -32,16 +30,13 @@ export function storeAllMilestones({
   driverId,
   stops,
 }: Booking) {
-  const events = stops.flatMap(stop =>
-    Object.values(STOP_MILESTONES[stop.kind]).map(type =>
-      buildMilestoneEvent({
-        id: randomUUID(),
-        driverId,
-        bookingId,
-        stopId: stop.id,
-        type,
-      }),
-    ),
+  const events = listRouteMilestones(stops).map(milestone =>
+    buildMilestoneEvent({
+      ...milestone,
+      id: randomUUID(),
+      driverId,
+      bookingId,
+    }),
   );
   return storeRecords(milestoneEventCollection, ...events);
 }

@@ -5,7 +5,10 @@ import type { LoadAlert } from '../../src/domain/load-alert';
 import type { Position } from '../../src/domain/location-fix';
 import type { MediaItem } from '../../src/domain/media-item';
 import type { Message } from '../../src/domain/message';
-import type { MilestoneEvent } from '../../src/domain/milestone';
+import {
+  STOP_MILESTONES,
+  type MilestoneEvent,
+} from '../../src/domain/milestone';
 import type { Pod } from '../../src/domain/pod';
 import type { Stop } from '../../src/domain/stop';
 
@@ -108,6 +111,13 @@ export function buildAcceptedBooking(
     status: 'accepted',
     ...overrides,
   });
+}
+
+/** Returns the `stopId` and `type` of both milestones of each stop, in order. */
+export function listRouteMilestones(stops: Stop[]) {
+  return stops.flatMap(({ id: stopId, kind }) =>
+    Object.values(STOP_MILESTONES[kind]).map(type => ({ stopId, type })),
+  );
 }
 
 export function buildMilestoneEvent(

@@ -11,10 +11,7 @@ import { loadAlertCollection } from '../../src/domain/load-alert';
 import { locationFixCollection } from '../../src/domain/location-fix';
 import { mediaItemCollection } from '../../src/domain/media-item';
 import { getMessageCollection } from '../../src/domain/message';
-import {
-  milestoneEventCollection,
-  STOP_MILESTONES,
-} from '../../src/domain/milestone';
+import { milestoneEventCollection } from '../../src/domain/milestone';
 import { createLapseNotice, noticeCollection } from '../../src/domain/notice';
 import { podCollection } from '../../src/domain/pod';
 import {
@@ -28,6 +25,7 @@ import {
   buildPod,
   buildPosition,
   buildStop,
+  listRouteMilestones,
 } from './builders';
 import { CONTROLLER } from './message-fixtures';
 
@@ -56,10 +54,7 @@ export function buildRouteBooking({
       seq: index + 1,
     }),
   );
-  const milestones = stops
-    .flatMap(({ id, kind }) =>
-      Object.values(STOP_MILESTONES[kind]).map(type => ({ stopId: id, type })),
-    )
+  const milestones = listRouteMilestones(stops)
     .slice(0, milestoneCount)
     .map((milestone, index) => ({
       ...milestone,

@@ -1,12 +1,12 @@
 import type { Booking } from '../../src/domain/booking';
 import { MINUTE_MS } from '../../src/domain/duration';
-import { STOP_MILESTONES } from '../../src/domain/milestone';
 import { createLocalBooking } from '../../src/modules/bookings/utils/local-booking.util';
 import {
   BASE_TIME,
   buildAcceptedBooking,
   buildDeliveryStop,
   buildStop,
+  listRouteMilestones,
 } from './builders';
 
 /** `pickup-1`, `delivery-1` and `delivery-2`. */
@@ -33,10 +33,7 @@ export function buildProgressedBooking(
   overrides: Partial<Booking> = {},
 ) {
   const booking = buildAcceptedBooking(overrides);
-  const milestones = booking.stops
-    .flatMap(({ id: stopId, kind }) =>
-      Object.values(STOP_MILESTONES[kind]).map(type => ({ stopId, type })),
-    )
+  const milestones = listRouteMilestones(booking.stops)
     .slice(0, milestoneCount)
     .map((milestone, index) => ({
       ...milestone,

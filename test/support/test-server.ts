@@ -16,11 +16,12 @@ import { createId } from '../../src/core/utils/id.util';
 import type { Booking } from '../../src/domain/booking';
 import type { RegisterDriverInput } from '../../src/domain/controller-input';
 import { MINUTE_MS } from '../../src/domain/duration';
+import { milestoneEventCollection } from '../../src/domain/milestone';
 import {
-  milestoneEventCollection,
-  STOP_MILESTONES,
-} from '../../src/domain/milestone';
-import { buildBooking, buildMilestoneEvent } from './builders';
+  buildBooking,
+  buildMilestoneEvent,
+  listRouteMilestones,
+} from './builders';
 import { waitUntil } from './wait-until';
 
 export interface TestDriver {
@@ -75,26 +76,18 @@ export class TestServer {
     overrides: Partial<Booking> = {},
   ) {
     const booking = buildBooking({ id: createId(), driverId, ...overrides });
-    const {
-      reference,
-      consignmentDesc,
-      pieces,
-      weightKg,
-      specialInstructions,
-      journeyId,
-    } = booking;
     const stops = JSON.parse(
       JSON.stringify(booking.stops.map(stop => ({ ...stop, seq: undefined }))),
     );
     await this.controller.saveBooking({
       bookingId: booking.id,
       driverId,
-      reference,
-      consignmentDesc,
-      pieces,
-      weightKg,
-      specialInstructions,
-      journeyId,
+      reference: booking.reference,
+      consignmentDesc: booking.consignmentDesc,
+      pieces: booking.pieces,
+      weightKg: booking.weightKg,
+      specialInstructions: booking.specialInstructions,
+      journeyId: booking.journeyId,
       stops,
     });
     return booking;
@@ -108,13 +101,7 @@ export class TestServer {
   ) {
     const booking = await this.offerBooking(driver, overrides);
     const bookingPath = `bookings/${booking.id}`;
-    const eventWrites = booking.stops
-      .flatMap(stop =>
-        Object.values(STOP_MILESTONES[stop.kind]).map(type => ({
-          stopId: stop.id,
-          type,
-        })),
-      )
+    const eventWrites = listRouteMilestones(booking.stops)
       .slice(0, milestoneCount)
       .map((milestone, index) =>
         createRecordWrite(
