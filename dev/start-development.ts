@@ -32,7 +32,7 @@ const SERVERS: ServerDefinition[] = [
 async function checkPrerequisites(): Promise<void> {
   assertInstalled('Java', 'java -version');
   assertInstalled('The Firebase CLI', 'command -v firebase');
-  for (const port of Object.values({ ...ports })) {
+  for (const port of Object.values(ports)) {
     await assertPortAvailable(port, 'MILEPOST_BASE_PORT');
   }
   await assertPortAvailable(METRO_PORT, 'RCT_METRO_PORT');

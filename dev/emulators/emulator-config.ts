@@ -7,7 +7,7 @@ export const LOOPBACK_HOST = '127.0.0.1';
 
 const DEFAULT_BASE_PORT = 9400;
 
-export interface Ports {
+export type Ports = {
   preview: number;
   auth: number;
   firestore: number;
@@ -17,7 +17,7 @@ export interface Ports {
   logging: number;
   eventarc: number;
   tasks: number;
-}
+};
 
 /** Returns the consecutive ports of one development environment. */
 export function getPorts(basePort: number = DEFAULT_BASE_PORT): Ports {

@@ -46,7 +46,7 @@ const CANVAS_STYLE = {
 } as const;
 
 /** A change to a field applies when a camera screen next opens. */
-export interface FakeCamera extends CameraService {
+interface FakeCamera extends CameraService {
   access: CameraAccess;
   isFailing: boolean;
   isPageInView: boolean;

@@ -4,7 +4,7 @@ export const AVAILABILITIES = ['available', 'extended', 'unavailable'] as const;
 
 export type Availability = (typeof AVAILABILITIES)[number];
 
-export interface AvailabilityChoice {
+interface AvailabilityChoice {
   availability: Availability;
   availabilityUntil: Date | null;
 }

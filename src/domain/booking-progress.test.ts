@@ -6,7 +6,7 @@ import {
   buildStop,
 } from '../../test/support/builders';
 import { getBookingStatus } from './booking';
-import { getAllowedMilestones, getNextMilestone } from './booking-progress';
+import { getAllowedMilestones } from './booking-progress';
 import { STOP_MILESTONES } from './milestone';
 
 /** Returns an accepted booking whose stops have the ids `stop-1`, `stop-2`… */
@@ -117,7 +117,7 @@ describe('getAllowedMilestones', () => {
   });
 });
 
-describe('getNextMilestone', () => {
+describe('a booking with one pickup and one delivery', () => {
   const booking = buildAcceptedBooking();
   const milestones = booking.stops.flatMap(buildStopMilestones);
 
@@ -128,11 +128,11 @@ describe('getNextMilestone', () => {
     ['pod', 3],
   ])('offers %s after %d milestones', (type, milestoneCount) => {
     expect(
-      getNextMilestone(booking, milestones.slice(0, milestoneCount)).type,
-    ).toBe(type);
+      getAllowedMilestones(booking, milestones.slice(0, milestoneCount)),
+    ).toMatchObject([{ type }]);
   });
 
-  it('is null once the booking is completed', () => {
-    expect(getNextMilestone(booking, milestones)).toBeNull();
+  it('offers nothing once it is completed', () => {
+    expect(getAllowedMilestones(booking, milestones)).toEqual([]);
   });
 });

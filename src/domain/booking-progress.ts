@@ -55,10 +55,3 @@ export function getAllowedMilestones(
     .filter((stop, index) => index === 0 || stop.seq < nextPickupSeq)
     .map(stop => ({ stop, type: STOP_MILESTONES[stop.kind].arrival }));
 }
-
-export function getNextMilestone(
-  booking: Booking,
-  milestones: readonly Milestone[],
-): AllowedMilestone | null {
-  return getAllowedMilestones(booking, milestones)[0] ?? null;
-}

@@ -23,7 +23,7 @@ const locationFixSchema = v.object({
   ...positionSchema.entries,
 });
 
-export type LocationFix = v.InferOutput<typeof locationFixSchema>;
+type LocationFix = v.InferOutput<typeof locationFixSchema>;
 
 export const locationFixCollection: Collection<LocationFix> = {
   path: 'locationFixes',

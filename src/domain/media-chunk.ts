@@ -1,6 +1,5 @@
 export const MEDIA_CHUNK_COLLECTION_PATH = 'mediaChunks';
 export const MEDIA_CHUNK_BYTE_COUNT = 256 * 1024;
-export const MAX_MEDIA_CHUNK_COUNT = 16;
 
 /** One part of an uploaded file. */
 export type MediaChunk = {

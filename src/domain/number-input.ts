@@ -1,6 +1,6 @@
 export type NumberProblem = 'empty' | 'negative' | 'ambiguous' | 'malformed';
 
-export type ParsedNumber = { value: number } | { problem: NumberProblem };
+type ParsedNumber = { value: number } | { problem: NumberProblem };
 
 /** Each captures the integer part and the fraction. A fraction has at most 2 digits, so it never resembles a group of 3. */
 const NUMBER_FORMATS = [

@@ -5,10 +5,7 @@ import {
   MAX_WEIGHT_KG,
 } from '../../src/domain/fields';
 import { MAX_PALLET_COUNT } from '../../src/domain/journey';
-import {
-  MAX_MEDIA_CHUNK_COUNT,
-  MEDIA_CHUNK_BYTE_COUNT,
-} from '../../src/domain/media-chunk';
+import { MEDIA_CHUNK_BYTE_COUNT } from '../../src/domain/media-chunk';
 import { MAX_MESSAGE_LENGTH } from '../../src/domain/message';
 import { MIN_SIGNER_NAME_LENGTH } from '../../src/domain/pod';
 import { VEHICLE_TYPES } from '../../src/domain/vehicle';
@@ -17,6 +14,9 @@ import { setUpRulesProject } from './rules-project';
 import * as writes from './writes';
 
 const { admin, driver } = setUpRulesProject('demo-rules-fields');
+
+/** Only the rules enforce this limit. */
+const MAX_MEDIA_CHUNK_COUNT = 16;
 
 function createRangeValues(min: number, max: number) {
   return { valid: [min, max], invalid: [min - 1, max + 1, NaN, String(max)] };

@@ -19,7 +19,7 @@ import {
 
 const CONTROLLER_NAME = 'Controller';
 
-export interface Participant {
+interface Participant {
   id: string;
   name: string;
   readUntil: Date | null;
