@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { StorageError } from '../core/errors';
 import { nativeFileSystem } from './file-system.adapter';
@@ -11,11 +12,14 @@ jest.mock('react-native-blob-util', () => ({
     unlink: jest.fn(),
     writeFile: jest.fn(),
   },
+  ios: { excludeFromBackupKey: jest.fn() },
 }));
 
 const { fs } = BlobUtil;
 
 beforeEach(() => {
+  jest.clearAllMocks();
+  Platform.OS = 'ios';
   fs.dirs.DocumentDir = '/container-1/Documents';
 });
 
@@ -30,6 +34,22 @@ it('writes bytes as base64 under the documents directory', async () => {
     '/9j/',
     'base64',
   );
+});
+
+it('excludes a written file from iOS backups', async () => {
+  await nativeFileSystem.writeText('media/signature.svg', '<svg/>');
+
+  expect(BlobUtil.ios.excludeFromBackupKey).toHaveBeenCalledWith(
+    '/container-1/Documents/media/signature.svg',
+  );
+});
+
+it('does not call the iOS backup API on Android', async () => {
+  Platform.OS = 'android';
+
+  await nativeFileSystem.writeText('media/signature.svg', '<svg/>');
+
+  expect(BlobUtil.ios.excludeFromBackupKey).not.toHaveBeenCalled();
 });
 
 it('decodes the bytes that it reads', async () => {

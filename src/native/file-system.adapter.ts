@@ -1,4 +1,5 @@
 import { fromByteArray, toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { StorageError } from '../core/errors';
 import type { FileSystem } from '../core/interfaces/file-system.interface';
@@ -35,8 +36,13 @@ async function writeFile(
   content: string,
   encoding: 'utf8' | 'base64',
 ): Promise<void> {
+  const absolutePath = getAbsolutePath(path);
   try {
-    await fs.writeFile(getAbsolutePath(path), content, encoding);
+    await fs.writeFile(absolutePath, content, encoding);
+    if (Platform.OS === 'ios') {
+      // Data deletion cannot reach a copy in iCloud. Android's manifest disables backup.
+      await BlobUtil.ios.excludeFromBackupKey(absolutePath);
+    }
   } catch (error) {
     throw new StorageError(`Writing ${path}`, error);
   }
