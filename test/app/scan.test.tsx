@@ -90,6 +90,25 @@ it('saves the uncropped photo after "Use whole photo"', async () => {
   expect({ width, height }).toEqual(phone.camera.photoSize);
 });
 
+it('saves the right edge as the top after "Rotate"', async () => {
+  const paperOnRight = overlayQuadrilateral(
+    EMPTY_DESK,
+    createQuadrilateral([0.5, 0], [1, 0], [1, 1], [0.5, 1]),
+    createPlainPattern(PAPER_LEVEL),
+  );
+  const { phone, bookingId } = await openScanner(paperOnRight);
+  await capturePage();
+
+  await pressButton('Rotate');
+  await pressButton('Use whole photo');
+  await pressButton('Save scan');
+
+  const [{ remoteKey }] = await waitForMediaItems(server, bookingId, 1);
+  const { width, data } = decode(phone.mediaStore.readUpload(remoteKey));
+  expect(width).toBe(phone.camera.photoSize.height);
+  expect(data[0]).toBeGreaterThan(PAPER_LEVEL / 2);
+});
+
 it('restores the detected corners after "Reset corners"', async () => {
   await openScanner();
   await capturePage();

@@ -8,10 +8,12 @@ import {
 } from '../../../domain/quadrilateral';
 import { getContainedSize } from '../../media/utils/image-size.util';
 import { getMagnifierCentre } from '../utils/magnifier-position.util';
+import { rotateCorners } from '../utils/page-corners.util';
 import type { ScanSource } from '../utils/scan-source.util';
 import { CornerHandle, HANDLE_RADIUS } from './corner-handle.component';
 import { Magnifier } from './magnifier.component';
 import { PageOutline } from './page-outline.component';
+import { TopEdgeMarker } from './top-edge-marker.component';
 
 const CORNER_LABELS = [
   'Top left corner',
@@ -24,6 +26,7 @@ interface CornerEditorProps {
   source: ScanSource;
   /** Fractions of the photo's width and height, as is the argument of `onMoveCorner`. */
   corners: Quadrilateral;
+  topLeftIndex: number;
   onMoveCorner: (cornerIndex: number, corner: Point) => void;
 }
 
@@ -44,6 +47,7 @@ export function CornerEditor(editorProps: CornerEditorProps): ReactElement {
 function MeasuredEditor({
   source,
   corners,
+  topLeftIndex,
   onMoveCorner,
   bounds,
 }: CornerEditorProps & { bounds: Size }): ReactElement {
@@ -68,6 +72,7 @@ function MeasuredEditor({
         <Image source={imageSource} style={StyleSheet.absoluteFill} />
         <PageOutline corners={corners} imageSize={photoSize} />
       </View>
+      <TopEdgeMarker corners={rotateCorners(positions, topLeftIndex)} />
       {CORNER_LABELS.map((label, index) => (
         <CornerHandle
           key={label}

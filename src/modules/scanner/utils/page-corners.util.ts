@@ -56,6 +56,14 @@ export function moveCorner(
   return canCrop(movedCorners) ? movedCorners : corners;
 }
 
+/** Reorders `corners` to start at `topLeftIndex`, which rotates the cropped page. */
+export function rotateCorners(
+  corners: Quadrilateral,
+  topLeftIndex: number,
+): Quadrilateral {
+  return mapCorners(corners, (_, index) => corners[(topLeftIndex + index) % 4]);
+}
+
 function clampFraction(value: number): number {
   return Math.min(1, Math.max(0, value));
 }

@@ -93,6 +93,7 @@ function AdjustView({
   cropPercentage,
   adjustCorner,
   toggleWholePhoto,
+  rotatePage,
   retakeScan,
   saveScan,
 }: ScanViewModel & { scan: UnsavedScan }): ReactElement {
@@ -111,16 +112,27 @@ function AdjustView({
         <CornerEditor
           source={scan.source}
           corners={scan.corners}
+          topLeftIndex={scan.topLeftIndex}
           onMoveCorner={adjustCorner}
         />
-        <Button
-          label={isWholePhoto ? 'Reset corners' : 'Use whole photo'}
-          icon={isWholePhoto ? 'contract-outline' : 'expand-outline'}
-          variant="text"
-          size="medium"
-          isDisabled={saveScan.isRunning}
-          onPress={toggleWholePhoto}
-        />
+        <Row justify="space-evenly" isWrapping>
+          <Button
+            label={isWholePhoto ? 'Reset corners' : 'Use whole photo'}
+            icon={isWholePhoto ? 'contract-outline' : 'expand-outline'}
+            variant="text"
+            size="medium"
+            isDisabled={saveScan.isRunning}
+            onPress={toggleWholePhoto}
+          />
+          <Button
+            label="Rotate"
+            icon="reload-outline"
+            variant="text"
+            size="medium"
+            isDisabled={saveScan.isRunning}
+            onPress={rotatePage}
+          />
+        </Row>
         {saveScan.isRunning && <CropProgress percentage={cropPercentage} />}
       </Column>
       <ScreenFooter>

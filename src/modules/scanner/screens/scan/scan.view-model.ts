@@ -27,6 +27,7 @@ import { cropPage } from '../../crop/crop-page';
 import {
   INSET_CORNERS,
   moveCorner,
+  rotateCorners,
   WHOLE_PHOTO_CORNERS,
 } from '../../utils/page-corners.util';
 import { readScanSource, type ScanSource } from '../../utils/scan-source.util';
@@ -35,6 +36,8 @@ export interface UnsavedScan {
   item: MediaItem;
   source: ScanSource;
   corners: Quadrilateral;
+  /** The index in `corners` of the saved page's top left corner. */
+  topLeftIndex: number;
 }
 
 export interface ScanViewModel {
@@ -48,6 +51,8 @@ export interface ScanViewModel {
   adjustCorner: (cornerIndex: number, corner: Point) => void;
   /** Switches between the whole photo and the initial corners. */
   toggleWholePhoto: () => void;
+  /** Makes the next edge clockwise the top of the page. */
+  rotatePage: () => void;
   retakeScan: () => void;
   saveScan: Action<[scan: UnsavedScan]>;
 }
@@ -65,10 +70,17 @@ export function useScanViewModel(target: MediaTarget): ScanViewModel {
   const capturePage = useAction(async () => {
     const item = createMediaItem(session.driverId, 'document', target);
     const source = await camera.capturePhoto(readScanSource);
-    setScan({ item, source, corners: getInitialCorners(source) });
+    setScan({
+      item,
+      source,
+      corners: getInitialCorners(source),
+      topLeftIndex: 0,
+    });
   });
 
-  const saveScan = useAction(async ({ item, source, corners }: UnsavedScan) => {
+  const saveScan = useAction(async (unsavedScan: UnsavedScan) => {
+    const { item, source, topLeftIndex } = unsavedScan;
+    const corners = rotateCorners(unsavedScan.corners, topLeftIndex);
     setCropPercentage(0);
     const page = await cropPage(source.image, corners, fraction =>
       setCropPercentage(Math.round(fraction * 100)),
@@ -111,6 +123,14 @@ export function useScanViewModel(target: MediaTarget): ScanViewModel {
     toggleWholePhoto: () =>
       updateCorners(({ source }) =>
         isWholePhoto ? getInitialCorners(source) : WHOLE_PHOTO_CORNERS,
+      ),
+    rotatePage: () =>
+      setScan(
+        current =>
+          current && {
+            ...current,
+            topLeftIndex: (current.topLeftIndex + 1) % 4,
+          },
       ),
     retakeScan: () => setScan(null),
     saveScan,
