@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { NextPageControl } from '../../../shared/components/feedback/list-state.component';
 import { useContentStyle } from '../../../shared/components/layout/screen.component';
+import { GroupedRow } from '../../../shared/components/ui/grouped-row.component';
 import type { ListenerControls } from '../../../shared/hooks/use-listener.hook';
-import { createStyleHook } from '../../../shared/theme/theme';
-import { radii, spacing } from '../../../shared/theme/tokens';
+import { spacing } from '../../../shared/theme/tokens';
 
 interface GroupedListProps<TItem> {
   items: TItem[];
@@ -28,22 +28,15 @@ export function GroupedList<TItem>({
   emptyState,
   reachesBottomEdge,
 }: GroupedListProps<TItem>): ReactElement {
-  const styles = useStyles();
   const contentStyle = useContentStyle({ reachesBottomEdge });
   return (
     <FlatList
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.row,
-            index === 0 && styles.firstRow,
-            index === items.length - 1 && styles.lastRow,
-          ]}
-        >
+        <GroupedRow index={index} rowCount={items.length}>
           {renderRow(item)}
-        </View>
+        </GroupedRow>
       )}
       ListHeaderComponent={
         header && <View style={styles.header}>{header}</View>
@@ -52,6 +45,7 @@ export function GroupedList<TItem>({
       ListFooterComponent={
         <NextPageControl listener={paging} label={nextPageLabel} />
       }
+      ListFooterComponentStyle={styles.footer}
       onEndReached={
         paging.nextPage === 'available' ? paging.loadNextPage : undefined
       }
@@ -63,23 +57,8 @@ export function GroupedList<TItem>({
   );
 }
 
-const useStyles = createStyleHook(colors => ({
+const styles = StyleSheet.create({
   content: { gap: 0 },
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  row: {
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastRow: {
-    marginBottom: spacing.md,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
-}));
+  footer: { paddingTop: spacing.md },
+});

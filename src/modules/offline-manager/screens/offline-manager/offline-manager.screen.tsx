@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { SectionList } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import { Banner } from '../../../../shared/components/feedback/banner.component';
 import { EmptyState } from '../../../../shared/components/feedback/empty-state.component';
 import { AppBar } from '../../../../shared/components/layout/app-bar.component';
@@ -10,11 +10,13 @@ import {
 } from '../../../../shared/components/layout/screen.component';
 import { Column } from '../../../../shared/components/layout/stack.component';
 import { Button } from '../../../../shared/components/ui/button.component';
+import { GroupedRow } from '../../../../shared/components/ui/grouped-row.component';
 import { SectionTitle } from '../../../../shared/components/ui/list-row.component';
+import { spacing } from '../../../../shared/theme/tokens';
 import { formatCount } from '../../../../shared/utils/number-format.util';
 import { ConnectionCard } from '../../components/connection-card.component';
-import { FailedEntryCard } from '../../components/failed-entry-card.component';
-import { WaitingEntryCard } from '../../components/waiting-entry-card.component';
+import { FailedEntryRow } from '../../components/failed-entry-row.component';
+import { WaitingEntryRow } from '../../components/waiting-entry-row.component';
 import { useOfflineManagerViewModel } from './offline-manager.view-model';
 
 export function OfflineManagerScreen(): ReactElement {
@@ -34,7 +36,7 @@ export function OfflineManagerScreen(): ReactElement {
       <SectionList
         sections={viewModel.sections}
         stickySectionHeadersEnabled={false}
-        contentContainerStyle={contentStyle}
+        contentContainerStyle={[contentStyle, styles.content]}
         ListHeaderComponent={
           <Column gap="md">
             <ConnectionCard
@@ -59,18 +61,22 @@ export function OfflineManagerScreen(): ReactElement {
           />
         }
         renderSectionHeader={({ section }) => (
-          <SectionTitle title={section.title} />
+          <View style={styles.sectionHeader}>
+            <SectionTitle title={section.title} />
+          </View>
         )}
-        renderItem={({ item }) =>
-          item.state === 'failed' ? (
-            <FailedEntryCard entry={item} />
-          ) : (
-            <WaitingEntryCard
-              entry={item}
-              detail={item.kind === 'location' ? fixCountText : item.detail}
-            />
-          )
-        }
+        renderItem={({ item, index, section }) => (
+          <GroupedRow index={index} rowCount={section.data.length}>
+            {item.state === 'failed' ? (
+              <FailedEntryRow entry={item} />
+            ) : (
+              <WaitingEntryRow
+                entry={item}
+                detail={item.kind === 'location' ? fixCountText : item.detail}
+              />
+            )}
+          </GroupedRow>
+        )}
       />
       {bookingInProgress && (
         <ScreenFooter>
@@ -83,3 +89,8 @@ export function OfflineManagerScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: 0 },
+  sectionHeader: { paddingVertical: spacing.md },
+});

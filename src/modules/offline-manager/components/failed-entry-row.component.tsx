@@ -1,17 +1,18 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { FailureReason, QueueEntry } from '../../../core/sync/queue-entry';
 import { FailedEntryActions } from '../../../shared/components/sync/failed-entry-actions.component';
-import { Card } from '../../../shared/components/ui/card.component';
 import { IconCircle } from '../../../shared/components/ui/icon.component';
 import { Summary } from '../../../shared/components/ui/list-row.component';
 import { Text } from '../../../shared/components/ui/text.component';
+import { spacing } from '../../../shared/theme/tokens';
 import { formatMoment } from '../../../shared/utils/date-format.util';
 import { ENTRY_ICONS } from './entry-icons.constant';
 
-export const FailedEntryCard = memo(
+export const FailedEntryRow = memo(
   ({ entry }: { entry: QueueEntry }): ReactElement => {
     return (
-      <Card>
+      <View style={styles.row}>
         <Summary
           leading={<IconCircle name={ENTRY_ICONS[entry.kind]} tone="danger" />}
           title={entry.title}
@@ -27,7 +28,7 @@ export const FailedEntryCard = memo(
           </Text>
         )}
         <FailedEntryActions entry={entry} />
-      </Card>
+      </View>
     );
   },
 );
@@ -42,3 +43,7 @@ function describeFailure(reason: FailureReason, timeText: string): string {
       return 'The file is no longer on this phone. Please retake it.';
   }
 }
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.md, padding: spacing.lg },
+});
