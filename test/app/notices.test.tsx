@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createId } from '../../src/core/utils/id.util';
 import { FIX_INTERVAL_MS } from '../../src/domain/location-fix';
 import { setAppState } from '../support/app-state';
+import { openBooking } from '../support/booking-steps';
 import { pressButton } from '../support/interactions';
 import { shiftPhoneClock } from '../support/phone-clock';
 import { createTestPhone, type TestPhone } from '../support/test-phone';
@@ -43,6 +44,15 @@ describe('in the foreground', () => {
     await pressButton('View');
 
     expect(await screen.findByText(BOOKING_INSTRUCTIONS)).toBeVisible();
+  });
+
+  it('hides the toast when the driver opens its booking from the list', async () => {
+    await server.offerBooking(driver);
+    await screen.findByText('New booking');
+
+    await openBooking();
+
+    expect(screen.queryByText('New booking')).toBeNull();
   });
 
   it('opens a load alert from its toast', async () => {

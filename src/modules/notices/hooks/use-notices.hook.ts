@@ -2,7 +2,7 @@ import {
   NavigationContainerRefContext,
   StackActions,
 } from '@react-navigation/native';
-import { use, useEffect } from 'react';
+import { use, useEffect, useRef } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import type { PushMessage } from '../../../core/interfaces/push.interface';
 import { showToast } from '../../../shared/components/feedback/toast.component';
@@ -22,6 +22,7 @@ export function useNotices(): void {
   const { push } = useServices();
   const { driverId } = useSession();
   const navigation = use(NavigationContainerRefContext);
+  const toastRef = useRef<{ route: NoticeRoute; hide: () => void }>(null);
 
   function isRouteOpen(route: NoticeRoute): boolean {
     return isSameRoute(route, navigation?.getCurrentRoute());
@@ -40,15 +41,26 @@ export function useNotices(): void {
     const route = getNoticeRoute(message, driverId);
     const { title, body } = message;
     if (!isRouteOpen(route)) {
-      showToast(body, {
+      const hide = showToast(body, {
         title,
         action: { label: 'View', onPress: () => openNotice(message) },
       });
+      toastRef.current = { route, hide };
     } else if (!INLINE_NOTICE_TYPES.includes(message.type)) {
       showToast(body, { title });
     }
   });
 
+  const hideOpenedNotice = useLatestCallback(() => {
+    if (toastRef.current && isRouteOpen(toastRef.current.route)) {
+      toastRef.current.hide();
+    }
+  });
+
+  useEffect(
+    () => navigation?.addListener('state', hideOpenedNotice),
+    [navigation, hideOpenedNotice],
+  );
   useEffect(() => push.onMessage(showNotice), [push, showNotice]);
   useEffect(() => push.onNotificationPress(openNotice), [push, openNotice]);
   useEffect(() => void push.register(), [push]);

@@ -19,8 +19,8 @@ const LONG_VISIBILITY_MS = 6 * SECOND_MS;
 /** Clears the app bar. */
 const TOP_OFFSET = sizes.primaryAction + spacing.sm;
 
-/** Clears the tab bar, or a screen's fixed action. */
-const BOTTOM_OFFSET = sizes.primaryAction + spacing.xxl;
+/** Clears two rows of fixed controls, such as the composer and its quick replies. */
+const BOTTOM_OFFSET = 2 * sizes.primaryAction + spacing.xxl;
 
 interface ToastAction {
   label: string;
@@ -35,13 +35,22 @@ interface ToastOptions {
 
 type ToastParams = ToastConfigParams<ToastOptions>;
 
-export function showToast(message: string, options?: ToastOptions): void {
+let latestToastId = 0;
+
+/** Returns the function that hides this toast, unless another has replaced it. */
+export function showToast(message: string, options?: ToastOptions): () => void {
   presentToast(
     'info',
     message,
     options ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
     options,
   );
+  const toastId = latestToastId;
+  return () => {
+    if (toastId === latestToastId) {
+      hideToast();
+    }
+  };
 }
 
 export function showErrorToast(message: string): void {
@@ -58,6 +67,7 @@ function presentToast(
   visibilityTime: number,
   options: ToastOptions = {},
 ): void {
+  latestToastId += 1;
   Toast.show({
     type,
     text1: message,
