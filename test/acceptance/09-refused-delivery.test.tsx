@@ -28,7 +28,7 @@ it('blocks a refusal until a photo and a caption are added', async () => {
   await pressButton('Record refusal');
   await pressButton('Confirm refusal');
 
-  expect(await screen.findByText('Delivery not made')).toBeVisible();
+  expect(await screen.findByText('Delivery refused')).toBeVisible();
   expect(screen.queryByText('Delivered')).not.toBeOnTheScreen();
   const [photo] = await waitForMediaItems(server, bookingId, 1);
   await waitUntil(async () =>

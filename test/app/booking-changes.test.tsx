@@ -95,7 +95,7 @@ describe('a notice for a booking that is not on the phone', () => {
     const { driver, phone } = await signInOffline();
     const booking = await server.offerBooking(driver);
     pressNotice(phone, booking.id);
-    await screen.findByText('Not on your phone yet');
+    await screen.findByText('Not downloaded yet');
 
     phone.network.setMode('online');
 

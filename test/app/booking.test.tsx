@@ -34,7 +34,7 @@ describe('milestones', () => {
 
     await pressButton('On Site (pickup)');
     await screen.findByText('On Site (pickup) at Harwood Components?');
-    await pressButton('Not yet');
+    await pressButton('Cancel');
     await phone.session.queue.enqueue(() => []);
 
     expect(phone.session.queue.getEntries()).toEqual([]);

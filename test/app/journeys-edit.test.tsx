@@ -151,11 +151,11 @@ describe('going back', () => {
     expect(await screen.findByLabelText('Settings')).toBeVisible();
   });
 
-  it('keeps the edits on "Keep editing"', async () => {
+  it('keeps the edits on "Keep"', async () => {
     await choosePlace('To', 'derby', 'Derby, England');
 
     await pressButton('Back');
-    await pressButton('Keep editing');
+    await pressButton('Keep');
 
     expect(await screen.findByLabelText('To, Derby, England')).toBeVisible();
   });

@@ -33,6 +33,16 @@ it('asks only for foreground location permission', async () => {
   expect(phone.location.requestedPermissions).toEqual(['foreground']);
 });
 
+it('shows a hint until the first journey has empty space', async () => {
+  await signInNewDriver();
+  await registerJourney();
+  await screen.findByText(/^Add your empty space/);
+
+  await pressButton('More pallets');
+
+  expect(screen.queryByText(/^Add your empty space/)).not.toBeOnTheScreen();
+});
+
 it('creates one journey for repeated taps, also once the edit screen is opening', async () => {
   const { phone } = await signInNewDriver();
   const button = screen.getByRole('button', { name: 'Register journey' });

@@ -75,7 +75,7 @@ describe('a refused message', () => {
   beforeEach(async () => {
     database.isWriteRefused = () => true;
     await submitMessage('Loaded.');
-    await screen.findByText('Not sent');
+    await screen.findByText('Failed');
   });
 
   it('is sent by Retry', async () => {
@@ -98,7 +98,7 @@ describe('a refused message', () => {
     await pressButton('Back');
 
     expect(
-      await screen.findByLabelText('Controller, You: Loaded., Not sent'),
+      await screen.findByLabelText('Controller, You: Loaded., Failed'),
     ).toBeVisible();
   });
 });

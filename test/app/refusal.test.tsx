@@ -63,7 +63,7 @@ it('lets the driver choose an earlier photo at the limit', async () => {
   await pressControl('radio', /^Photo from/);
   await recordRefusal();
 
-  expect(await screen.findByText('Delivery not made')).toBeVisible();
+  expect(await screen.findByText('Delivery refused')).toBeVisible();
 });
 
 it('records a refusal without signal and sends it later', async () => {
@@ -72,7 +72,7 @@ it('records a refusal without signal and sends it later', async () => {
   await addPhotos(1, 'Take a photo');
   await enterText('Caption', ' Site flooded ');
   await recordRefusal();
-  await screen.findByText('Delivery not made');
+  await screen.findByText('Delivery refused');
 
   phone.network.setMode('online');
 
@@ -80,6 +80,20 @@ it('records a refusal without signal and sends it later', async () => {
   expect(await server.findRecords('pods', { bookingId })).toMatchObject([
     { caption: 'Site flooded' },
   ]);
+});
+
+it('warns before its failed photo is discarded', async () => {
+  const { phone } = await openRefusal();
+  phone.mediaStore.behaviour = 'refuse';
+  await addPhotos(1, 'Take a photo');
+  await pressControl('radio', 'Gate closed');
+  await recordRefusal();
+  await screen.findByText('Delivery refused');
+
+  await pressButton(/^Photo from .*Failed$/);
+  await pressButton('Discard Photo');
+
+  expect(await screen.findByText(/proof of a refused delivery/)).toBeVisible();
 });
 
 it('keeps the caption when the disk is full', async () => {

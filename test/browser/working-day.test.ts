@@ -134,7 +134,7 @@ async function completeDeliveriesWithoutSignal() {
 
   await recordMilestone(phone, 'On Site (delivery)');
   await signForDelivery(phone, 'Grace Adeyemi');
-  await phone.waitForText('1 of 4 deliveries not made');
+  await phone.waitForText('1 of 4 deliveries refused');
   await phone.setNetworkMode('online');
   await phone.waitForText('Your controller has everything');
 }

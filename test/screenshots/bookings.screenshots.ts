@@ -98,6 +98,8 @@ it('captures the empty lists', async () => {
 
   await phone.setNetworkMode('stalled');
   await phone.restartApp();
+  await phone.waitForText('Checking for bookings');
+  await captureScreen(phone, 'home-loading');
   await phone.openTab('Bookings');
   await captureScreen(phone, 'bookings-loading');
 });
@@ -229,7 +231,7 @@ it('captures a booking that is not on the phone', async () => {
   await phone.page.evaluate(
     "window.phone.push.system.pressNotification({ type: 'booking_offered', targetId: 'unknown' })",
   );
-  await phone.waitForText('Not on your phone yet');
+  await phone.waitForText('Not downloaded yet');
   await captureScreen(phone, 'booking-not-downloaded');
   await phone.setNetworkMode('online');
   await phone.waitForText('Booking not found');

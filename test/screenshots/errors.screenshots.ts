@@ -14,12 +14,17 @@ it('captures lists whose listener has failed', async () => {
     };
   });
   await phone.signIn(await server.registerDriver());
+  await phone.waitForText('Couldn’t check for bookings');
+  await captureScreen(phone, 'home-error');
 
   for (const tabName of ['Bookings', 'Journeys', 'Alerts', 'Messages']) {
     await phone.openTab(tabName);
     await phone.getControl('button', 'Try again').waitFor();
     await captureScreen(phone, `${tabName.toLowerCase()}-error`);
   }
+
+  await phone.pressButton(/^Controller/);
+  await captureScreen(phone, 'thread-error');
 });
 
 it('captures a screen that fails to render', async () => {

@@ -70,9 +70,14 @@ it('captures the states without alerts', async () => {
   await phone.openTab('Saved');
   await captureScreen(phone, 'load-alerts-saved-empty');
 
+  await phone.setNetworkMode('offline');
   await phone.page.evaluate(
     `window.phone.push.system.pressNotification({ type: 'load_alert', targetId: 'missing' })`,
   );
+  await phone.waitForText('Not downloaded yet');
+  await captureScreen(phone, 'load-alert-not-downloaded');
+
+  await phone.setNetworkMode('online');
   await phone.waitForText('Alert not available');
   await captureScreen(phone, 'load-alert-missing');
 

@@ -189,6 +189,18 @@ it('captures the refusal', async () => {
   await captureScreen(phone, 'refusal-cancelled');
 });
 
+it('captures a refused booking', async () => {
+  const { phone } = await openDelivery();
+  await phone.setNetworkMode('offline');
+  await addPhotos(phone, 1);
+  await phone.pressButton(/^Refused/);
+  await phone.getControl('radio', 'Gate closed').click();
+  await phone.pressButton('Record refusal');
+  await phone.pressButton('Confirm refusal');
+  await phone.waitForText('Delivery refused');
+  await captureScreen(phone, 'booking-refused');
+});
+
 it('captures the scanner', async () => {
   const { phone } = await openDelivery();
   await phone.pressButton('Scan document');
@@ -222,6 +234,9 @@ it('captures the scanner', async () => {
   await phone.pressButton('Shutter');
   await phone.waitForText('No page found');
   await captureScreen(phone, 'scan-no-page');
+
+  await phone.pressButton('Rotate');
+  await captureScreen(phone, 'scan-rotated');
 
   await phone.page.evaluate(
     'void (window.phone.services.imageProcessor.encodeJpeg = () => new Promise(() => {}))',

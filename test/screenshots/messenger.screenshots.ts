@@ -118,7 +118,7 @@ it('captures long content and a refused message', async () => {
     `window.phone.push.system.pressNotification({ type: 'message', targetId: '${getConversationId(driver.driverId, 'missing')}' })`,
   );
   await phone.pressButton('Running late');
-  await phone.waitForText('Not sent');
+  await phone.waitForText('Failed');
   await captureScreen(phone, 'thread-refused');
 });
 
@@ -135,4 +135,9 @@ it('captures the states without messages', async () => {
   await phone.setNetworkMode('online');
   await phone.waitForText('Ask about a job');
   await captureScreen(phone, 'thread-empty');
+
+  await phone.setNetworkMode('stalled');
+  await phone.restartApp();
+  await phone.openTab('Messages');
+  await captureScreen(phone, 'messages-loading');
 });

@@ -28,7 +28,6 @@ export function useMilestoneAction(
       title: `${MILESTONE_LABELS[type]} at ${getStopName(stop)}?`,
       message: 'Your controller gets the date and time. You can’t undo this.',
       confirmLabel: 'Confirm',
-      cancelLabel: 'Not yet',
     });
     if (isConfirmed) {
       await recordMilestone(session, { bookingId, stopId: stop.id, type });

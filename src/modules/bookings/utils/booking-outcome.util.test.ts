@@ -8,9 +8,9 @@ import { getStatusBadge } from './booking-text.util';
 
 it.each([
   ['Delivered', 'Completed', 4, {}],
-  ['Delivery not made', 'Refused', 4, { refusedStopIds: ['delivery-1'] }],
+  ['Delivery refused', 'Refused', 4, { refusedStopIds: ['delivery-1'] }],
   [
-    '1 of 2 deliveries not made',
+    '1 of 2 deliveries refused',
     'Part refused',
     6,
     { stops: THREE_STOPS, refusedStopIds: ['delivery-1'] },

@@ -43,8 +43,8 @@ export function getBookingOutcome(
       tone: 'warning',
       title:
         deliveryCount === 1
-          ? 'Delivery not made'
-          : `${refusedCount} of ${deliveryCount} deliveries not made`,
+          ? 'Delivery refused'
+          : `${refusedCount} of ${deliveryCount} deliveries refused`,
       detail: `Finished at ${moment}`,
     };
   }

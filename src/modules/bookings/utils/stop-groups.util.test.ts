@@ -27,16 +27,13 @@ it('shows all four milestones of a two-stop booking', () => {
   ]);
 });
 
-it('shows the previous and the current stop of a longer booking', () => {
-  const booking = buildLocalBooking(4, {
-    stops: THREE_STOPS,
-    refusedStopIds: ['delivery-1'],
-  });
+it('shows each neighbouring stop of a longer booking as one step', () => {
+  const booking = buildLocalBooking(3, { stops: THREE_STOPS });
 
-  expect(getMilestoneSteps(booking).map(step => step.label)).toEqual([
-    '2. On Site',
-    '2. Refused',
-    '3. On Site',
-    '3. POD',
+  expect(getMilestoneSteps(booking)).toEqual([
+    { label: 'Stop 1', state: 'recorded' },
+    { label: 'On Site', state: 'recorded' },
+    { label: 'POD', state: 'next' },
+    { label: 'Stop 3', state: 'later' },
   ]);
 });

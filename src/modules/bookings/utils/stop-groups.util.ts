@@ -28,31 +28,37 @@ export function groupStops(booking: LocalBooking): StopGroups {
   return { completedStops, currentStop, remainingStops };
 }
 
-/** Returns the milestones of the previous and the current stop or, at the first stop, of that stop and the next. */
+/** Returns the current stop's milestones between the previous and the next stop. With more than two stops, each neighbour is one step. */
 export function getMilestoneSteps(booking: LocalBooking): MilestoneStep[] {
   const { completedStops, currentStop, remainingStops } = groupStops(booking);
   if (currentStop === null) {
     return [];
   }
-  const milestones = [
+  return [
     ...completedStops.slice(-1),
     currentStop,
-    ...remainingStops,
-  ]
-    .slice(0, 2)
-    .flatMap(stop =>
-      Object.values(STOP_MILESTONES[stop.kind]).map(type => ({ stop, type })),
-    );
-  const nextIndex = milestones.findIndex(
-    ({ stop, type }) =>
-      stop === currentStop && type === booking.nextMilestone?.type,
+    ...remainingStops.slice(0, 1),
+  ].flatMap<MilestoneStep>(stop =>
+    stop === currentStop || booking.stops.length === 2
+      ? getStopSteps(booking, stop)
+      : {
+          label: `Stop ${stop.seq}`,
+          state: completedStops.includes(stop) ? 'recorded' : 'later',
+        },
   );
-  return milestones.map(({ stop, type }, index) => {
-    const label = getShortMilestoneLabel(booking, { stopId: stop.id, type });
-    const openState = index === nextIndex ? 'next' : 'later';
+}
+
+function getStopSteps(booking: LocalBooking, stop: Stop): MilestoneStep[] {
+  const { milestones, nextMilestone } = booking;
+  return Object.values(STOP_MILESTONES[stop.kind]).map(type => {
+    const isRecorded = milestones.some(
+      milestone => milestone.stopId === stop.id && milestone.type === type,
+    );
+    const isNext = nextMilestone?.stop === stop && nextMilestone.type === type;
+    const openState = isNext ? 'next' : 'later';
     return {
-      label: booking.stops.length > 2 ? `${stop.seq}. ${label}` : label,
-      state: index < nextIndex ? 'recorded' : openState,
+      label: getShortMilestoneLabel(booking, { stopId: stop.id, type }),
+      state: isRecorded ? 'recorded' : openState,
     };
   });
 }

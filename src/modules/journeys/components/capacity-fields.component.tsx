@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { ActionHint } from '../../../shared/components/feedback/action-hint.component';
 import { ControlledTextField } from '../../../shared/components/form/text-field.component';
 import { Column, Row } from '../../../shared/components/layout/stack.component';
 import { Text } from '../../../shared/components/ui/text.component';
@@ -32,6 +34,19 @@ export function CapacityFields({ control }: JourneyFieldProps): ReactElement {
       </Column>
     </Row>
   );
+}
+
+/** Zero capacity is valid, but it is also a first journey's default, and its fields may be out of view. */
+export function ZeroCapacityHint({
+  control,
+}: JourneyFieldProps): ReactElement | null {
+  const capacityTexts = useWatch({
+    control,
+    name: ['capacityKg', 'capacityPallets'],
+  });
+  return capacityTexts.every(text => Number(text) === 0) ? (
+    <ActionHint message="Add your empty space to get loads." />
+  ) : null;
 }
 
 const styles = StyleSheet.create({ unit: { paddingRight: spacing.md } });

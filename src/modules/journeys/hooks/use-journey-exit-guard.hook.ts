@@ -43,10 +43,11 @@ export function useJourneyExitGuard({
 
   function confirmDiscard(): Promise<boolean> {
     return confirm({
+      icon: 'trash-outline',
       title: 'Discard your changes?',
       message: 'The journey will stay as it was.',
       confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
+      cancelLabel: 'Keep',
       isDestructive: true,
     });
   }
@@ -54,9 +55,10 @@ export function useJourneyExitGuard({
   /** Resolves false, and shows the errors, if the driver keeps edits that cannot be saved. */
   async function keepOrDeleteJourney(): Promise<boolean> {
     const shouldDelete = await confirm({
+      icon: 'trash-outline',
       title: 'Keep this journey?',
       message:
-        'You haven’t saved it. Keep what you’ve entered and come back to it later, or delete it.',
+        'You haven’t finished it. Keep it to come back to later, or delete it.',
       confirmLabel: 'Delete',
       cancelLabel: 'Keep',
       isDestructive: true,

@@ -64,12 +64,7 @@ export function MediaPager({
           title="Not downloaded"
           message={`Your controller has this ${noun}. Showing it here needs signal.`}
         >
-          <Button
-            label="Try again"
-            variant="tinted"
-            size="medium"
-            onPress={retryDownload}
-          />
+          <Button label="Try again" onPress={retryDownload} />
         </EmptyState>
       ) : (
         <EmptyState

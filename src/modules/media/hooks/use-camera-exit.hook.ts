@@ -55,6 +55,7 @@ export function useCameraExit({
     const canExit =
       !hasUnsavedPhoto ||
       (await confirm({
+        icon: 'trash-outline',
         title: 'Discard the unsaved photo?',
         message: 'Your last photo couldn’t be saved. Earlier ones are kept.',
         confirmLabel: 'Discard',

@@ -66,11 +66,12 @@ export function getLimitMessage(kind: MediaKind): string {
   return `This booking has ${MAX_MEDIA_ITEM_COUNT} ${MEDIA_KINDS[kind].noun}s, which is the most it can hold.`;
 }
 
-/** "3 of 20" for one kind. Each kind has its own limit, so both together read "3 photos, 1 scan". */
+/** "3 photos", or "3 photos, 1 scan". */
 export function formatItemCounts(items: readonly LocalMediaItem[]): string {
-  const photoCount = getUsableItems(items, 'photo').length;
-  const scanCount = getUsableItems(items, 'document').length;
-  return photoCount > 0 && scanCount > 0
-    ? `${formatCount(photoCount, 'photo')}, ${formatCount(scanCount, 'scan')}`
-    : `${photoCount + scanCount} of ${MAX_MEDIA_ITEM_COUNT}`;
+  return (['photo', 'document'] as const)
+    .flatMap(kind => {
+      const count = getUsableItems(items, kind).length;
+      return count > 0 ? [formatCount(count, MEDIA_KINDS[kind].noun)] : [];
+    })
+    .join(', ');
 }

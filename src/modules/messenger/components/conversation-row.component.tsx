@@ -83,7 +83,7 @@ function getStatus(
   now: Date,
 ): { label: string; color: ColorName } {
   if (syncState === 'failed') {
-    return { label: 'Not sent', color: 'danger' };
+    return { label: 'Failed', color: 'danger' };
   }
   if (syncState === 'pending') {
     return { label: 'Sending', color: 'warning' };

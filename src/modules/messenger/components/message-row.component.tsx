@@ -20,7 +20,7 @@ const TEXT_COLORS = {
 /** A `caption` replaces the time. An `iconLabel` names an icon that no caption explains. */
 const DELIVERY_INDICATORS = {
   sending: { icon: 'time-outline', caption: 'Sending', iconLabel: undefined },
-  failed: { icon: 'alert-circle', caption: 'Not sent', iconLabel: undefined },
+  failed: { icon: 'alert-circle', caption: 'Failed', iconLabel: undefined },
   sent: { icon: 'checkmark', caption: undefined, iconLabel: 'Sent' },
   read: { icon: 'checkmark-done', caption: undefined, iconLabel: 'Read' },
 } as const;

@@ -33,7 +33,7 @@ it.each([
   ['no signal', { isOnline: false }, 'no signal'],
   ['a clock that is behind', { lastFix: buildFix(41, 56) }, 'clock is wrong'],
   ['a clock that is ahead', { lastFix: buildFix(41, 26) }, 'clock is wrong'],
-  ['tracking off', OFF, 'Off · not on the company map'],
+  ['tracking off', OFF, 'Off · not on the company map · last fix 10:41'],
   ['location off', { ...OFF, problem: 'location-off' }, 'Location off'],
   ['no permission', { ...OFF, problem: 'background-denied' }, 'No permission'],
   ['an unsent switch-off', { ...OFF, isSwitchUnsent: true }, 'up to 10 min'],

@@ -45,7 +45,9 @@ function getStoppedText({
   }
   switch (problem) {
     case null:
-      return 'Off · not on the company map';
+      return lastFix
+        ? `Off · not on the company map · last fix ${formatMoment(lastFix.capturedAt, now)}`
+        : 'Off · not on the company map';
     case 'location-off':
       return 'Location off · not on the company map';
     case 'permission-denied':

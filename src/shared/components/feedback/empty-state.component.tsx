@@ -32,7 +32,7 @@ export function EmptyState({
           {message}
         </Text>
       </Column>
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -45,4 +45,5 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.xl,
   },
+  actions: { minWidth: 220, gap: spacing.sm, paddingTop: spacing.sm },
 });

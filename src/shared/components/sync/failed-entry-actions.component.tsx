@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { QueueEntry } from '../../../core/sync/queue-entry';
+import { podCollection } from '../../../domain/pod';
 import { useSession } from '../../context/session.context';
 import { useAction } from '../../hooks/use-action.hook';
 import { useConfirm } from '../feedback/confirm-dialog.component';
@@ -12,14 +13,22 @@ export function FailedEntryActions({
 }: {
   entry: QueueEntry;
 }): ReactElement {
-  const { queue } = useSession();
+  const { queue, records } = useSession();
   const confirm = useConfirm();
   const retry = useAction(() => queue.retryEntry(entry.id));
   const discard = useAction(async () => {
+    const isRefusalPhoto = records
+      .getRecords(podCollection)
+      .some(
+        pod =>
+          pod.deliveryOutcome === 'refused' && pod.photoKey === entry.uploadKey,
+      );
     const isConfirmed = await confirm({
       icon: 'trash-outline',
       title: 'Discard this update?',
-      message: `“${entry.title}” will be removed from this phone, and will never be sent.`,
+      message: isRefusalPhoto
+        ? 'This photo is your proof of a refused delivery. If you discard it, your controller will never get it.'
+        : `“${entry.title}” will be removed from this phone, and will never be sent.`,
       confirmLabel: 'Discard',
       isDestructive: true,
     });

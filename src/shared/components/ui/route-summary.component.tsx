@@ -49,19 +49,26 @@ function RouteEndText({
   timeCaption,
 }: RouteEnd): ReactElement {
   return (
-    <Row gap="md" align="flex-start">
-      <Column isFlexible>
-        <Text variant="heading">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
-      <Column align="flex-end">
+    <>
+      <Row gap="sm" align="flex-start">
+        <Text variant="heading" isFlexible>
+          {title}
+        </Text>
         {time ? (
           <Text variant="heading" isTabular>
             {time}
+          </Text>
+        ) : null}
+      </Row>
+      <Row gap="sm" justify="flex-end">
+        {subtitle ? (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            isFlexible
+          >
+            {subtitle}
           </Text>
         ) : null}
         {timeCaption ? (
@@ -69,8 +76,8 @@ function RouteEndText({
             {timeCaption}
           </Text>
         ) : null}
-      </Column>
-    </Row>
+      </Row>
+    </>
   );
 }
 

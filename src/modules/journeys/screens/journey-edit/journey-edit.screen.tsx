@@ -17,7 +17,10 @@ import type {
 } from '../../../../shared/routes';
 import { useColors } from '../../../../shared/theme/theme';
 import { sizes } from '../../../../shared/theme/tokens';
-import { CapacityFields } from '../../components/capacity-fields.component';
+import {
+  CapacityFields,
+  ZeroCapacityHint,
+} from '../../components/capacity-fields.component';
 import { DepartureFields } from '../../components/departure-fields.component';
 import { LocationProblemBanner } from '../../components/location-problem-banner.component';
 import { PlaceField } from '../../components/place-field.component';
@@ -122,6 +125,7 @@ function JourneyEditor({
         <CapacityFields control={control} />
       </ScreenContent>
       <ScreenFooter>
+        <ZeroCapacityHint control={control} />
         <Button
           label="Save journey"
           isLoading={viewModel.save.isRunning}

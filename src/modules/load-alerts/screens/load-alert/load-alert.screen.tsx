@@ -16,6 +16,7 @@ import { Card, Divider } from '../../../../shared/components/ui/card.component';
 import { IconCircle } from '../../../../shared/components/ui/icon.component';
 import { Summary } from '../../../../shared/components/ui/list-row.component';
 import { RouteSummary } from '../../../../shared/components/ui/route-summary.component';
+import { useAppNavigation } from '../../../../shared/hooks/use-app-navigation.hook';
 import { useNow } from '../../../../shared/hooks/use-now.hook';
 import type { ScreenProps } from '../../../../shared/routes';
 import { formatDayAndTime } from '../../../../shared/utils/date-format.util';
@@ -118,6 +119,7 @@ function MissingAlert({
   fetchStatus,
   retryFetch,
 }: LoadAlertViewModel): ReactElement {
+  const navigation = useAppNavigation();
   switch (fetchStatus) {
     case 'pending':
       return <Skeleton />;
@@ -138,8 +140,13 @@ function MissingAlert({
           icon="flash-off-outline"
           tone="neutral"
           title="Alert not available"
-          message="It has been deleted. Go back to see your other alerts."
-        />
+          message="It has been deleted."
+        >
+          <Button
+            label="See your alerts"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Alerts' })}
+          />
+        </EmptyState>
       );
   }
 }

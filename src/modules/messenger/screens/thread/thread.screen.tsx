@@ -124,6 +124,6 @@ function EmptyThread({
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  banner: { padding: spacing.lg, paddingBottom: spacing.sm },
   flexible: { flex: 1 },
 });

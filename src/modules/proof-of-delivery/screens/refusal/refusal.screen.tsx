@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { MAX_CAPTION_LENGTH } from '../../../../domain/fields';
+import { ActionHint } from '../../../../shared/components/feedback/action-hint.component';
 import { EmptyState } from '../../../../shared/components/feedback/empty-state.component';
 import { Field } from '../../../../shared/components/form/field.component';
 import { TextBox } from '../../../../shared/components/form/text-field.component';
@@ -15,8 +16,6 @@ import {
 } from '../../../../shared/components/layout/stack.component';
 import { Button } from '../../../../shared/components/ui/button.component';
 import { Chip } from '../../../../shared/components/ui/chip.component';
-import { Icon } from '../../../../shared/components/ui/icon.component';
-import { Text } from '../../../../shared/components/ui/text.component';
 import type { ScreenProps } from '../../../../shared/routes';
 import { applyCommonCaption, COMMON_CAPTIONS } from './refusal-evidence.util';
 import { RefusalPhotos } from './refusal-photos.component';
@@ -74,20 +73,7 @@ export function RefusalScreen({
         </Column>
       </ScreenContent>
       <ScreenFooter>
-        {missingMessage !== null && (
-          <Row gap="xs" justify="center">
-            <Icon name="information-circle-outline" size={18} color="warning" />
-            <Text
-              variant="caption"
-              weight="medium"
-              color="warning"
-              aria-live="polite"
-              isShrinkable
-            >
-              {missingMessage}
-            </Text>
-          </Row>
-        )}
+        {missingMessage !== null && <ActionHint message={missingMessage} />}
         <Button
           label="Record refusal"
           variant="danger"

@@ -68,8 +68,8 @@ export function useRefusalViewModel(
       selectedPhoto !== undefined &&
       (await confirm({
         icon: 'close-circle-outline',
-        title: 'Record as not delivered?',
-        message: `${targetLabel}\nThis closes the stop and can’t be undone.`,
+        title: 'Record as refused?',
+        message: `${targetLabel}\nThis closes the stop. You can’t undo this.`,
         confirmLabel: 'Confirm refusal',
         isDestructive: true,
       }));

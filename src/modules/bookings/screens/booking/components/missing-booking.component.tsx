@@ -49,12 +49,11 @@ export function MissingBooking({
     <EmptyState
       icon="cloud-download-outline"
       tone="warning"
-      title="Not on your phone yet"
+      title="Not downloaded yet"
       message="This booking will open as soon as you have signal."
     >
       <Button
         label="Try again"
-        variant="tinted"
         isLoading={download.isFetching}
         onPress={() => void download.refetch()}
       />

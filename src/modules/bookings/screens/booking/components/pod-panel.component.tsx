@@ -16,14 +16,14 @@ const POD_OPTIONS = [
   {
     routeName: 'Signature',
     title: 'Signature',
-    subtitle: 'Needs a printed name',
+    subtitle: 'With a printed name',
     icon: 'create-outline',
     tone: 'primary',
   },
   {
     routeName: 'Refusal',
     title: REFUSAL_LABEL,
-    subtitle: 'Needs a photo and a caption',
+    subtitle: 'With a photo and a caption',
     icon: 'close-circle-outline',
     tone: 'danger',
   },

@@ -133,7 +133,7 @@ function StopMilestones({
   const timeOnSite = formatTimeOnSite(booking, stop, now);
   const arrivalDetail = [
     timeOnSite && `${timeOnSite} on site`,
-    stop.etaAt && `ETA ${formatMoment(stop.etaAt, now)}`,
+    stop.etaAt && `ETA was ${formatMoment(stop.etaAt, now)}`,
   ]
     .filter(Boolean)
     .join(' · ');
