@@ -5,6 +5,7 @@ import { App } from './App';
 import { name as appName } from './app.json';
 import { getReleaseConfig } from './src/config/build-config';
 import { registerBackgroundTracking } from './src/modules/tracking/background-tracking';
+import { registerBackgroundReplay } from './src/native/background-replay';
 import {
   createNativeFirebaseClients,
   createNativeServices,
@@ -20,4 +21,5 @@ const services = createNativeServices({
 });
 
 registerBackgroundTracking(services);
+registerBackgroundReplay(services);
 AppRegistry.registerComponent(appName, () => () => <App services={services} />);

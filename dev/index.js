@@ -4,6 +4,7 @@ import { AppRegistry, DevSettings, NativeModules } from 'react-native';
 import { App } from '../App';
 import { name as appName } from '../app.json';
 import { registerBackgroundTracking } from '../src/modules/tracking/background-tracking';
+import { registerBackgroundReplay } from '../src/native/background-replay';
 import {
   createNativeFirebaseClients,
   createNativeServices,
@@ -30,4 +31,5 @@ DevSettings.addMenuItem('Fire a lapse notice', () =>
 );
 
 registerBackgroundTracking(services);
+registerBackgroundReplay(services);
 AppRegistry.registerComponent(appName, () => () => <App services={services} />);
