@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { setAppState } from '../../test/support/app-state';
 import { NativeDateTimePicker } from './date-time-picker.adapter';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -85,6 +86,14 @@ describe('on iOS', () => {
 
     expect(props.onDismiss).toHaveBeenCalled();
     expect(props.onConfirm).not.toHaveBeenCalled();
+  });
+
+  it('closes when the app leaves the foreground', () => {
+    render(<NativeDateTimePicker {...props} />);
+
+    setAppState('inactive');
+
+    expect(props.onDismiss).toHaveBeenCalledTimes(1);
   });
 
   it('confirms minimumDate in place of an earlier initial value', () => {

@@ -2,7 +2,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { AppState, Platform, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import type { DateTimePickerProps } from '../core/interfaces/date-time-picker.interface';
 import { PickerSheet } from '../shared/components/form/picker-sheet.component';
@@ -56,6 +56,13 @@ function IosPicker({
   const [value, setValue] = useState(initialValue);
   // UIDatePicker shows `minimumDate` in place of an earlier value, and reports no change.
   const visibleValue = minimumDate && value < minimumDate ? minimumDate : value;
+
+  // iOS presents one modal at a time, and a notification press can open a confirmation dialog.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => onDismiss());
+    return () => subscription.remove();
+  }, [onDismiss]);
+
   return (
     <PickerSheet
       title={title}
