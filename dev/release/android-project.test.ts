@@ -127,6 +127,12 @@ describe('Android project', () => {
     );
   });
 
+  it('registers the back gesture exclusion at launch', () => {
+    expect(readKotlinClass('MainApplication')).toContain(
+      'registerGestureExclusion()',
+    );
+  });
+
   it('has a monochrome launcher icon', () => {
     expect(readXml('res/mipmap-anydpi/ic_launcher.xml')).toHaveProperty(
       'adaptive-icon.monochrome',
