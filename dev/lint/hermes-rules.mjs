@@ -1,4 +1,4 @@
-const message = 'Hermes does not implement this API.';
+const message = 'Neither Hermes nor React Native implements this API.';
 
 const MISSING_GLOBALS = [
   'FinalizationRegistry',
@@ -9,6 +9,7 @@ const MISSING_GLOBALS = [
 ];
 
 const MISSING_STATIC_MEMBERS = {
+  AbortSignal: ['abort', 'any', 'timeout'],
   Array: ['fromAsync'],
   crypto: ['randomUUID', 'subtle'],
   Intl: [
@@ -21,6 +22,7 @@ const MISSING_STATIC_MEMBERS = {
   ],
   Map: ['groupBy'],
   Object: ['groupBy'],
+  URL: ['canParse', 'parse'],
 };
 
 // Matches `map.values().filter(…)`, but not `Object.values(object).filter(…)`.
@@ -38,6 +40,7 @@ export const hermesRules = {
     'error',
     { property: 'toSorted', message },
     { property: 'formatToParts', message },
+    { property: 'throwIfAborted', message },
     ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) =>
       properties.map(property => ({ object, property, message })),
     ),
