@@ -1,8 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { VirtualizedList } from 'react-native';
 import { bookingCollection } from '../../src/domain/booking';
 import { driverLocationCollection } from '../../src/domain/driver-location';
-import { MINUTE_MS } from '../../src/domain/duration';
 import { FIX_INTERVAL_MS } from '../../src/domain/location-fix';
 import { setLoadAlertStatus } from '../../src/modules/load-alerts/repositories/load-alert.repository';
 import { FakeDatabase } from '../fakes/fake-database';
@@ -13,8 +12,7 @@ import {
   buildRouteBooking,
 } from '../support/history-writes';
 import { signInToFakeDatabase } from '../support/in-memory-phone';
-import { enterText, openTab, pressButton } from '../support/interactions';
-import { shiftPhoneClock } from '../support/phone-clock';
+import { openTab, pressButton } from '../support/interactions';
 import { switchTrackingOn } from '../support/tracking';
 
 const HISTORY_SIZE = {
@@ -26,9 +24,11 @@ const HISTORY_SIZE = {
   otherRecordCount: 0,
 };
 
+// No timer of a list or of `useNow` may cause a render while renders are counted.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 async function launchWithHistory() {
-  // `useNow` renders on each minute, so the test starts as far from the next one as possible.
-  shiftPhoneClock(MINUTE_MS - (Date.now() % MINUTE_MS));
   const database = new FakeDatabase();
   await database.commitWrites(buildHistoryWrites(DRIVER_ID, HISTORY_SIZE));
   database.putRecords(bookingCollection, [
@@ -136,7 +136,8 @@ it('renders no message while the driver types', async () => {
 
   const renderedCount = await countRenderedElements(
     () => screen.getAllByTestId('message-list'),
-    () => enterText('Message', 'On my way'),
+    async () =>
+      fireEvent.changeText(screen.getByLabelText('Message'), 'On my way'),
   );
 
   expect(renderedCount).toBe(0);
