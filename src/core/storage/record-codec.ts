@@ -22,11 +22,20 @@ export function decodeRecord<TRecord>(
   text: string,
   schema: v.GenericSchema<unknown, TRecord>,
 ): TRecord {
-  return v.parse(schema, JSON.parse(text, reviveDate));
+  return v.parse(schema, restoreDates(JSON.parse(text)));
 }
 
-function reviveDate(_key: string, value: unknown): unknown {
-  return typeof value === 'object' && value !== null && '$date' in value
-    ? v.parse(validDateSchema, new Date(Number(value.$date)))
-    : value;
+/** Changes `value` in place. A `JSON.parse` reviver does the same but takes about three times as long without a JIT. */
+function restoreDates(value: unknown): unknown {
+  if (typeof value !== 'object' || value === null) {
+    return value;
+  }
+  if ('$date' in value) {
+    return v.parse(validDateSchema, new Date(Number(value.$date)));
+  }
+  const container = value as Record<string, unknown>;
+  for (const key in container) {
+    container[key] = restoreDates(container[key]);
+  }
+  return container;
 }
