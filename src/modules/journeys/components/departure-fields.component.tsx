@@ -69,7 +69,12 @@ export function DepartureFields({ control }: JourneyFieldProps): ReactElement {
         ))}
       </Row>
       {fieldState.error && (
-        <Text variant="caption" color="danger" role="alert" aria-live="polite">
+        <Text
+          variant="caption"
+          color="danger"
+          role="alert"
+          accessibilityLiveRegion="polite"
+        >
           {fieldState.error.message}
         </Text>
       )}

@@ -18,7 +18,7 @@ export function Viewfinder({
           variant="caption"
           weight="medium"
           align="center"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
         >
           {hint}
         </Text>

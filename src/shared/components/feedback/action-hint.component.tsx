@@ -12,7 +12,7 @@ export function ActionHint({ message }: { message: string }): ReactElement {
         variant="caption"
         weight="medium"
         color="warning"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         isShrinkable
       >
         {message}

@@ -23,7 +23,12 @@ export function Field({
       </Text>
       {children}
       {error ? (
-        <Text variant="caption" color="danger" role="alert" aria-live="polite">
+        <Text
+          variant="caption"
+          color="danger"
+          role="alert"
+          accessibilityLiveRegion="polite"
+        >
           {error}
         </Text>
       ) : null}
