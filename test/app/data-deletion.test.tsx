@@ -36,14 +36,14 @@ async function openDataDeletion() {
   await screen.findByText('Removed within 30 days');
 }
 
-async function confirmDeletion() {
+async function openDeletionDialog() {
   await openDataDeletion();
   await pressButton('Request data deletion');
-  await pressButton('Delete my data');
 }
 
 async function requestDeletion() {
-  await confirmDeletion();
+  await openDeletionDialog();
+  await pressButton('Delete my data');
   await screen.findByText('Deletion under way');
 }
 
@@ -124,7 +124,7 @@ describe('with unsent work', () => {
     beforeEach(async () => {
       phone.mediaStore.behaviour = 'refuse';
       await enqueuePhoto(phone, { id: createId(), bookingId });
-      await confirmDeletion();
+      await openDeletionDialog();
       await screen.findByText('Discard and delete');
     });
 

@@ -1,5 +1,8 @@
 import { ActionError } from '../../../../core/errors';
-import { useConfirm } from '../../../../shared/components/feedback/confirm-dialog.component';
+import {
+  useConfirm,
+  type ConfirmOptions,
+} from '../../../../shared/components/feedback/confirm-dialog.component';
 import { useServices } from '../../../../shared/context/services.context';
 import { useSession } from '../../../../shared/context/session.context';
 import {
@@ -28,42 +31,36 @@ export function useDataDeletionViewModel(): DataDeletionViewModel {
     }
   }
 
-  function confirmDeletion(): Promise<boolean> {
-    return confirm({
-      icon: 'trash-outline',
-      title: 'Delete your data?',
-      message:
-        'You’ll be signed out and your account will be closed. This can’t be undone.',
-      confirmLabel: 'Delete my data',
-      isDestructive: true,
-    });
-  }
-
-  /** Returns true once nothing is unsent, or the driver has agreed to discard what is. */
-  async function settleUnsentWork(): Promise<boolean> {
-    await session.queue.replay();
-    assertOnline();
-    const unsentCount = session.queue.getUnsentEntries().length;
-    return (
-      unsentCount === 0 ||
-      confirm({
-        icon: 'cloud-offline-outline',
-        title: `${formatCount(unsentCount, 'update')} couldn’t be sent`,
-        message:
-          'If you go on, your controller will never get this work. To try again first, cancel and open the offline manager.',
-        confirmLabel: 'Discard and delete',
-        isDestructive: true,
-      })
-    );
-  }
-
   const requestDeletion = useAction(async () => {
     assertOnline();
-    if ((await confirmDeletion()) && (await settleUnsentWork())) {
+    await session.queue.replay();
+    // Replay can reveal that a connected network passes no traffic.
+    assertOnline();
+    if (await confirm(getQuestion(session.queue.getUnsentEntries().length))) {
       await sendDeletionRequest(session, database);
       await sessions.signOut('deletion-requested');
     }
   });
 
   return { isOnline: useIsOnline(), requestDeletion };
+}
+
+function getQuestion(unsentCount: number): ConfirmOptions {
+  const question = {
+    icon: 'trash-outline',
+    title: 'Delete your data?',
+    message:
+      'You’ll be signed out and your account will be closed. This can’t be undone.',
+    confirmLabel: 'Delete my data',
+    isDestructive: true,
+  } as const;
+  if (unsentCount === 0) {
+    return question;
+  }
+  return {
+    ...question,
+    title: `Delete with ${formatCount(unsentCount, 'update')} not sent?`,
+    message: `Your controller will never get that work. To try again first, cancel and open the offline manager.\n\n${question.message}`,
+    confirmLabel: 'Discard and delete',
+  };
 }
