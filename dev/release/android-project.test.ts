@@ -102,6 +102,18 @@ describe('AndroidManifest.xml', () => {
 });
 
 describe('Android project', () => {
+  it('excludes the signature pad from the back gesture', () => {
+    const [, nativeId] =
+      readKotlinClass('GestureExclusion').match(/NATIVE_ID = "(.+)"/);
+
+    expect(
+      readFileSync(
+        'src/modules/proof-of-delivery/components/signature-pad.component.tsx',
+        'utf8',
+      ),
+    ).toContain(`nativeID="${nativeId}"`);
+  });
+
   it('signs each build type with its own key', () => {
     const signingConfigs = [
       ...buildScript.matchAll(

@@ -17,6 +17,9 @@ import {
 
 const MIN_PAD_HEIGHT = 180;
 
+/** The most that Android lets an app exclude from its back gesture. */
+const GESTURE_EXCLUSION_HEIGHT = 200;
+
 /** The touch area also covers the screen's margins, so a stroke can start at the very edge. */
 const SCREEN_MARGIN = spacing.lg;
 
@@ -72,6 +75,8 @@ export const SignaturePad = memo(function SignaturePadContent({
 
   return (
     <View style={styles.container}>
+      {/* GestureExclusion.kt finds this view by its nativeID. */}
+      <View nativeID="gesture-exclusion" style={styles.gestureExclusion} />
       <GestureDetector gesture={gesture}>
         <View
           accessible
@@ -135,4 +140,13 @@ const useStyles = createStyleHook(colors => ({
     borderTopColor: colors.paperLine,
   },
   canvas: { position: 'absolute' },
+  gestureExclusion: {
+    position: 'absolute',
+    top: `${BASELINE_FRACTION * 100}%`,
+    left: 0,
+    right: 0,
+    height: GESTURE_EXCLUSION_HEIGHT,
+    marginTop: spacing.xxl - GESTURE_EXCLUSION_HEIGHT,
+    pointerEvents: 'none',
+  },
 }));
