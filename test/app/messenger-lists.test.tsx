@@ -59,7 +59,7 @@ describe('the conversation list', () => {
     await openTab('Messages');
 
     expect(
-      await screen.findByLabelText('Controller, No messages yet'),
+      await screen.findByLabelText('Controller, Send a message'),
     ).toBeVisible();
   });
 

@@ -17,7 +17,6 @@ it('captures availability and tracking', async () => {
   const phone = await browser.openPhone();
   await phone.page.clock.install();
   await phone.signIn(await server.registerDriver());
-  await captureScreen(phone, 'tracking-off');
 
   await phone.getControl('radio', 'Available').click();
   await phone.waitForText('Share your location?');
@@ -64,6 +63,9 @@ it('captures problems that arise while tracking', async () => {
 it('captures a notice', async () => {
   const driver = await server.registerDriver();
   const phone = await browser.openPhone(driver);
+  // The first capture sets the safe-area insets, which a toast reads only when it appears.
+  await captureScreen(phone, 'tracking-off');
+
   await server.offerBooking(driver);
   await phone.getControl('button', 'View').waitFor();
   await captureScreen(phone, 'tracking-notice');

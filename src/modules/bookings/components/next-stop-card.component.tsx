@@ -123,7 +123,7 @@ function NextOffer(): ReactElement {
         tone="danger"
         icon="alert-circle"
         message="Couldn’t check for bookings."
-        action={{ label: 'Try again', onPress: restart }}
+        action={{ label: 'Retry', onPress: restart }}
       />
     );
   }

@@ -73,7 +73,7 @@ function getPreview({
     return `Draft: ${draftText}`;
   }
   if (lastMessage === null) {
-    return 'No messages yet';
+    return 'Send a message';
   }
   return lastMessage.isOutgoing ? `You: ${lastMessage.text}` : lastMessage.text;
 }

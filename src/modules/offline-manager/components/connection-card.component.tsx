@@ -25,7 +25,7 @@ export function ConnectionCard({
         <Summary
           leading={<IconCircle name="cloud-offline-outline" tone="warning" />}
           title="No signal"
-          subtitle="Your work is saved on this phone."
+          subtitle="Work is saved on this phone."
           trailing={
             <IconButton
               icon="refresh"

@@ -23,7 +23,7 @@ export function EmptyListState({
         title="Couldn’t load this"
         message="Your saved work is safe on this phone."
       >
-        <Button label="Try again" onPress={listener.restart} />
+        <Button label="Try again" variant="tinted" onPress={listener.restart} />
       </EmptyState>
     );
   }

@@ -19,8 +19,8 @@ const LONG_VISIBILITY_MS = 6 * SECOND_MS;
 /** Clears the app bar. */
 const TOP_OFFSET = sizes.primaryAction + spacing.sm;
 
-/** Clears two rows of fixed controls, such as the composer and its quick replies. */
-const BOTTOM_OFFSET = 2 * sizes.primaryAction + spacing.xxl;
+/** Clears the tab bar, or a screen's fixed action. */
+const BOTTOM_OFFSET = sizes.primaryAction + spacing.xxl;
 
 interface ToastAction {
   label: string;
@@ -111,7 +111,7 @@ function ToastBody({
     return null;
   }
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, !action && styles.raised]}>
       {type === 'error' && <Icon name="alert-circle" color="accent" />}
       <View style={styles.message}>
         {title ? (
@@ -158,6 +158,8 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.button,
     backgroundColor: colors.brandSurface,
   },
+  // Also clears the milestone steps and quick replies. Undo appears over a list, and stays low.
+  raised: { marginBottom: sizes.primaryAction },
   message: { flex: 1, paddingVertical: 14 },
   action: {
     alignItems: 'flex-end',

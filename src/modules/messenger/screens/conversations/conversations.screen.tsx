@@ -56,7 +56,6 @@ export function ConversationsScreen(): ReactElement {
                 label="Find a driver"
                 icon="search"
                 variant="tinted"
-                size="medium"
                 onPress={startConversation}
               />
             </EmptyState>

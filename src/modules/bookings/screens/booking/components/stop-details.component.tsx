@@ -136,7 +136,7 @@ function StopMilestones({
     stop.etaAt && `ETA was ${formatMoment(stop.etaAt, now)}`,
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
   return (
     <Column gap="sm">
       <Divider />
