@@ -6,7 +6,7 @@ import type { FileSystem } from '../core/interfaces/file-system.interface';
 
 const { fs } = BlobUtil;
 
-export function getAbsolutePath(path: string): string {
+function getAbsolutePath(path: string): string {
   return `${fs.dirs.DocumentDir}/${path}`;
 }
 

@@ -13,7 +13,7 @@ const LOAD_TIMEOUT_MS = 10 * SECOND_MS;
 const MIN_SPAN_DEGREES = 0.015;
 /** Keeps the markers clear of the edges and of the ETA label. */
 const SPAN_PADDING_FACTOR = 2.4;
-const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 export function NativeMapView({
   markers,
@@ -57,7 +57,7 @@ export function NativeMapView({
           <Marker
             key={marker.kind}
             coordinate={{ latitude: marker.lat, longitude: marker.lng }}
-            anchor={CENTRE_ANCHOR}
+            anchor={CENTER_ANCHOR}
           >
             <MapPin marker={marker} />
           </Marker>
@@ -86,19 +86,19 @@ function getRegion(points: readonly Coordinates[]): Region {
   const latitudes = getPaddedRange(points.map(point => point.lat));
   const longitudes = getPaddedRange(points.map(point => point.lng));
   return {
-    latitude: latitudes.centre,
-    longitude: longitudes.centre,
+    latitude: latitudes.center,
+    longitude: longitudes.center,
     latitudeDelta: latitudes.span,
     longitudeDelta: longitudes.span,
   };
 }
 
-function getPaddedRange(degrees: number[]): { centre: number; span: number } {
+function getPaddedRange(degrees: number[]): { center: number; span: number } {
   const min = Math.min(...degrees);
   const max = Math.max(...degrees);
   const span = Math.max((max - min) * SPAN_PADDING_FACTOR, MIN_SPAN_DEGREES);
   // MapKit throws for a latitude span above 180 degrees.
-  return { centre: (min + max) / 2, span: Math.min(span, 90) };
+  return { center: (min + max) / 2, span: Math.min(span, 90) };
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import { setAppState } from '../support/app-state';
 import { shiftPhoneClock } from '../support/phone-clock';
 import { createTestPhone } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
-import { readMapEntry, switchTrackingOn } from '../support/tracking';
+import { readMapEntry, switchTrackingOn } from '../support/tracking-steps';
 
 const server = setUpTestServer();
 

@@ -7,7 +7,7 @@ import {
   findTrackingSwitch,
   readMapEntry,
   requestTracking,
-} from '../support/tracking';
+} from '../support/tracking-steps';
 
 const server = setUpTestServer();
 

@@ -3,7 +3,7 @@ import { HOUR_MS } from '../../src/domain/duration';
 import { pressButton, pressControl } from '../support/interactions';
 import { createTestPhone } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
-import { readMapEntry } from '../support/tracking';
+import { readMapEntry } from '../support/tracking-steps';
 import { waitUntil } from '../support/wait-until';
 
 const server = setUpTestServer();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '../support/interactions';
-import { waitForServerJourney } from '../support/journey-records';
-import { openJourneysTab } from '../support/journeys';
+import { waitForServerJourney } from '../support/journey-fixtures';
+import { openJourneysTab } from '../support/journey-steps';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();

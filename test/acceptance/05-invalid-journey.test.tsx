@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '../support/interactions';
-import { createJourney } from '../support/journey-records';
-import { choosePlace, openJourneysTab } from '../support/journeys';
+import { createJourney } from '../support/journey-fixtures';
+import { choosePlace, openJourneysTab } from '../support/journey-steps';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();

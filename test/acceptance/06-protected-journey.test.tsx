@@ -3,8 +3,8 @@ import { pressButton } from '../support/interactions';
 import {
   createJourney,
   waitForServerJourney,
-} from '../support/journey-records';
-import { openJourneysTab } from '../support/journeys';
+} from '../support/journey-fixtures';
+import { openJourneysTab } from '../support/journey-steps';
 import { swipeCard } from '../support/swipe';
 import { setUpTestServer } from '../support/test-server';
 

@@ -15,7 +15,7 @@ import { signInToFakeDatabase } from '../support/in-memory-phone';
 import { openTab, pressButton } from '../support/interactions';
 import { addPhotos } from '../support/media-steps';
 import { createTestPhone } from '../support/test-phone';
-import { pressTrackingSwitch } from '../support/tracking';
+import { pressTrackingSwitch } from '../support/tracking-steps';
 
 /** Returns the rendered native views that take a press or text. */
 function getControls() {
@@ -27,7 +27,7 @@ function getControls() {
 }
 
 /** A text input has its role from the platform, and a screen reader reads the words inside a control as its label. */
-function getUnlabelledControls() {
+function getUnlabeledControls() {
   return getControls()
     .map(control => ({
       role:
@@ -86,7 +86,7 @@ describe('every control has a role and a label', () => {
     await screen.findByText(expectedText);
 
     expect(getControls()).not.toHaveLength(0);
-    expect(getUnlabelledControls()).toEqual([]);
+    expect(getUnlabeledControls()).toEqual([]);
   });
 
   it.each([
@@ -138,7 +138,7 @@ describe('every control has a role and a label', () => {
       await pressButtons(...buttonNames);
       await screen.findAllByText(expectedText);
 
-      expect(getUnlabelledControls()).toEqual([]);
+      expect(getUnlabeledControls()).toEqual([]);
     },
   );
 });

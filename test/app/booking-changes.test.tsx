@@ -3,7 +3,7 @@ import { milestoneEventCollection } from '../../src/domain/milestone';
 import { formatMoment } from '../../src/shared/utils/date-format.util';
 import { launchIntoBooking, signForDelivery } from '../support/booking-steps';
 import { openTab, pressButton } from '../support/interactions';
-import { THREE_STOPS } from '../support/local-booking';
+import { THREE_STOPS } from '../support/booking-fixtures';
 import { createTestPhone } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
 

@@ -2,9 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { createRecordWrite } from '../../src/core/sync/document-write';
 import { createId } from '../../src/core/utils/id.util';
 import { bookingCollection } from '../../src/domain/booking';
-import { buildBooking } from '../support/builders';
+import { buildBooking, getTimeAtMinute } from '../support/builders';
 import { openTab, pressButton } from '../support/interactions';
-import { getTimeAfterBase } from '../support/local-booking';
 import { createTestPhone } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
 import { waitUntil } from '../support/wait-until';
@@ -123,8 +122,8 @@ it('loads completed bookings 20 at a time', async () => {
           id: createId(),
           driverId: driver.driverId,
           status: 'cancelled',
-          cancelledAt: getTimeAfterBase(index),
-          updatedAt: getTimeAfterBase(index),
+          cancelledAt: getTimeAtMinute(index),
+          updatedAt: getTimeAtMinute(index),
         }),
       ),
     ),

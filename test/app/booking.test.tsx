@@ -3,9 +3,9 @@ import { MAX_STOP_COUNT } from '../../src/domain/booking';
 import { launchIntoBooking, recordMilestone } from '../support/booking-steps';
 import { buildDeliveryStop, buildStop } from '../support/builders';
 import { openTab, pressButton } from '../support/interactions';
-import { THREE_STOPS } from '../support/local-booking';
+import { THREE_STOPS } from '../support/booking-fixtures';
 import { setUpTestServer } from '../support/test-server';
-import { switchTrackingOn } from '../support/tracking';
+import { switchTrackingOn } from '../support/tracking-steps';
 import { waitUntil } from '../support/wait-until';
 
 const server = setUpTestServer();

@@ -10,13 +10,13 @@ import { setUpAdminProject } from '../functions/admin-project';
 import { openBooking, signForDelivery } from '../support/booking-steps';
 import { buildFixDraft, enqueuePhoto } from '../support/entry-drafts';
 import { openTab, pressButton, pressControl } from '../support/interactions';
-import { choosePlace } from '../support/journeys';
+import { choosePlace } from '../support/journey-steps';
 import { sendLoadAlert } from '../support/load-alert-fixtures';
 import { swipeCard } from '../support/swipe';
 import { createTestPhone } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
-import { openThread, submitMessage } from '../support/thread-interactions';
-import { readMapEntry, switchTrackingOn } from '../support/tracking';
+import { openThread, submitMessage } from '../support/message-steps';
+import { readMapEntry, switchTrackingOn } from '../support/tracking-steps';
 import { waitUntil } from '../support/wait-until';
 
 const server = setUpTestServer();
@@ -122,7 +122,7 @@ describe('with unsent work', () => {
 
   describe('that cannot be sent', () => {
     beforeEach(async () => {
-      phone.mediaStore.behaviour = 'refuse';
+      phone.mediaStore.behavior = 'refuse';
       await enqueuePhoto(phone, { id: createId(), bookingId });
       await openDeletionDialog();
       await screen.findByText('Discard and delete');

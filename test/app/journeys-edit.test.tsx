@@ -6,8 +6,8 @@ import { enterText, pressButton, pressControl } from '../support/interactions';
 import {
   createJourney,
   waitForServerJourney,
-} from '../support/journey-records';
-import { choosePlace } from '../support/journeys';
+} from '../support/journey-fixtures';
+import { choosePlace } from '../support/journey-steps';
 import { createTestPhone } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
 

@@ -5,8 +5,8 @@ import { enterText, pressButton } from '../support/interactions';
 import {
   createJourney,
   waitForServerJourney,
-} from '../support/journey-records';
-import { choosePlace, openJourneysTab } from '../support/journeys';
+} from '../support/journey-fixtures';
+import { choosePlace, openJourneysTab } from '../support/journey-steps';
 import { createTestPhone } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
 import { waitUntil } from '../support/wait-until';

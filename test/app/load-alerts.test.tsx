@@ -1,10 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { loadAlertCollection } from '../../src/domain/load-alert';
 import { FakeDatabase } from '../fakes/fake-database';
-import { buildLoadAlert } from '../support/builders';
+import { buildLoadAlert, getTimeAtMinute } from '../support/builders';
 import { signInToFakeDatabase } from '../support/in-memory-phone';
 import { enterText, openTab, pressButton } from '../support/interactions';
-import { getTimeAtMinute } from '../support/message-fixtures';
 import { swipeCard } from '../support/swipe';
 import { waitUntil } from '../support/wait-until';
 

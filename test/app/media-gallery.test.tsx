@@ -22,10 +22,10 @@ const server = setUpTestServer();
 describe('a failed upload', () => {
   async function failUpload() {
     const { phone } = await openDelivery(server);
-    phone.mediaStore.behaviour = 'refuse';
+    phone.mediaStore.behavior = 'refuse';
     await addPhotos(1);
     await waitForThumbnails('Failed', 1);
-    phone.mediaStore.behaviour = 'succeed';
+    phone.mediaStore.behavior = 'succeed';
     return phone;
   }
 
@@ -168,7 +168,7 @@ describe('the viewer', () => {
     });
   }
 
-  async function doubleTapCentre() {
+  async function doubleTapCenter() {
     await performGesture('zoom-double-tap', { x: 200, y: 300 });
     await waitForScale(2.5);
   }
@@ -205,7 +205,7 @@ describe('the viewer', () => {
 
   it('keeps the photo when it is dragged after a double tap', async () => {
     await openLastOfTwoPhotos();
-    await doubleTapCentre();
+    await doubleTapCenter();
 
     await performGesture('zoom-pan', { translationX: 120 });
 

@@ -8,7 +8,7 @@ import {
 } from '../../src/domain/search-text';
 import { FakeDatabase } from '../fakes/fake-database';
 import { setAppState } from '../support/app-state';
-import { DRIVER_ID } from '../support/builders';
+import { DRIVER_ID, getTimeAtMinute } from '../support/builders';
 import { signInToFakeDatabase } from '../support/in-memory-phone';
 import { enterText, openTab, pressButton } from '../support/interactions';
 import {
@@ -16,13 +16,12 @@ import {
   buildIncomingMessage,
   CONTROLLER_CONVERSATION_ID,
   controllerMessageCollection,
-  getTimeAtMinute,
 } from '../support/message-fixtures';
 import {
   getMessageBodies,
   openThread,
   submitMessage,
-} from '../support/thread-interactions';
+} from '../support/message-steps';
 import { waitUntil } from '../support/wait-until';
 
 let database: FakeDatabase;

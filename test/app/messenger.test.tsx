@@ -10,7 +10,7 @@ import {
   getMessageBodies,
   openThread,
   submitMessage,
-} from '../support/thread-interactions';
+} from '../support/message-steps';
 import { waitUntil } from '../support/wait-until';
 
 const server = setUpTestServer();

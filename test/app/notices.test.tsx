@@ -7,7 +7,10 @@ import { pressButton } from '../support/interactions';
 import { shiftPhoneClock } from '../support/phone-clock';
 import { createTestPhone, type TestPhone } from '../support/test-phone';
 import { setUpTestServer, type TestDriver } from '../support/test-server';
-import { findTrackingSwitch, switchTrackingOn } from '../support/tracking';
+import {
+  findTrackingSwitch,
+  switchTrackingOn,
+} from '../support/tracking-steps';
 import { waitUntil } from '../support/wait-until';
 
 const server = setUpTestServer();

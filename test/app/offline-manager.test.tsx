@@ -74,14 +74,14 @@ describe('with work waiting', () => {
 
 describe('with a failed upload', () => {
   beforeEach(async () => {
-    phone.mediaStore.behaviour = 'refuse';
+    phone.mediaStore.behavior = 'refuse';
     await enqueuePhoto(phone, { id: createId(), bookingId: booking.id });
     await pressButton(/1 update couldn’t be sent/);
     await screen.findByText('Needs attention');
   });
 
   it('sends it on Retry', async () => {
-    phone.mediaStore.behaviour = 'succeed';
+    phone.mediaStore.behavior = 'succeed';
 
     await pressButton('Retry Photo');
     await screen.findByText('All sent');

@@ -84,7 +84,7 @@ it('records a refusal without signal and sends it later', async () => {
 
 it('warns before its failed photo is discarded', async () => {
   const { phone } = await openRefusal();
-  phone.mediaStore.behaviour = 'refuse';
+  phone.mediaStore.behavior = 'refuse';
   await addPhotos(1, 'Take a photo');
   await pressControl('radio', 'Gate closed');
   await recordRefusal();

@@ -13,7 +13,7 @@ import {
 } from '../support/history-writes';
 import { signInToFakeDatabase } from '../support/in-memory-phone';
 import { openTab, pressButton } from '../support/interactions';
-import { switchTrackingOn } from '../support/tracking';
+import { switchTrackingOn } from '../support/tracking-steps';
 
 const HISTORY_SIZE = {
   pastBookingCount: 3,

@@ -8,7 +8,7 @@ import {
   signForDelivery,
 } from '../support/booking-steps';
 import { enterText, pressButton } from '../support/interactions';
-import { THREE_STOPS } from '../support/local-booking';
+import { THREE_STOPS } from '../support/booking-fixtures';
 import { createTestPhone } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
 

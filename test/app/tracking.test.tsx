@@ -12,7 +12,7 @@ import {
   pressTrackingSwitch,
   readMapEntry,
   switchTrackingOn,
-} from '../support/tracking';
+} from '../support/tracking-steps';
 import { waitUntil } from '../support/wait-until';
 
 const server = setUpTestServer();

@@ -5,7 +5,7 @@ import { addPhoto, refuseDelivery } from '../support/browser/camera-steps';
 import { getImageWidth, openConsole } from '../support/browser/console-page';
 import { expectText } from '../support/browser/expect-text';
 import { setUpTestBrowser } from '../support/browser/test-browser';
-import { createJourney } from '../support/journey-records';
+import { createJourney } from '../support/journey-fixtures';
 import { setUpTestServer } from '../support/test-server';
 import { waitUntil } from '../support/wait-until';
 

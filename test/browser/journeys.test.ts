@@ -4,7 +4,7 @@ import { setUpTestBrowser } from '../support/browser/test-browser';
 import {
   createJourney,
   waitForServerJourney,
-} from '../support/journey-records';
+} from '../support/journey-fixtures';
 import { setUpTestServer } from '../support/test-server';
 import { waitUntil } from '../support/wait-until';
 

@@ -23,14 +23,14 @@ async function capturePage() {
   return { phone, bookingId };
 }
 
-async function getCentre(locator) {
+async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }
 
 /** Leaves the mouse button down, and returns the pointer's position. */
 async function dragBottomRightCorner(phone: PhonePage, offset: number) {
-  const start = await getCentre(
+  const start = await getCenter(
     phone.getControl('button', 'Bottom right corner'),
   );
   const end = { x: start.x + offset, y: start.y + offset };

@@ -15,7 +15,7 @@ import { addPhotos } from '../support/media-steps';
 import { shiftPhoneClock } from '../support/phone-clock';
 import { createTestPhone } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
-import { submitMessage } from '../support/thread-interactions';
+import { submitMessage } from '../support/message-steps';
 import { waitUntil } from '../support/wait-until';
 import { FaultProxy, type ProxyFault } from './fault-proxy';
 

@@ -27,7 +27,7 @@ import {
   CONTROLLER_CONVERSATION_ID,
   controllerMessageCollection,
 } from '../support/message-fixtures';
-import { openThread } from '../support/thread-interactions';
+import { openThread } from '../support/message-steps';
 
 const KEY_PREFIX = `v1/drivers/${DRIVER_ID}`;
 const COWORKER = { id: 'tomasz', name: 'Tomasz Kowal' };

@@ -12,7 +12,7 @@ import { createId } from '../../src/core/utils/id.util';
 
 /** Stores uploads in a temporary directory. It can be slow, fail or refuse. */
 export class FakeMediaStore implements MediaStore {
-  behaviour: 'succeed' | 'fail' | 'refuse' = 'succeed';
+  behavior: 'succeed' | 'fail' | 'refuse' = 'succeed';
   delayMs = 0;
   attemptCount = 0;
   readonly uploadedKeys: string[] = [];
@@ -32,10 +32,10 @@ export class FakeMediaStore implements MediaStore {
       if (this.delayMs > 0) {
         await new Promise(resolve => setTimeout(resolve, this.delayMs));
       }
-      if (this.behaviour === 'fail') {
+      if (this.behavior === 'fail') {
         throw new Error(`Upload of ${remoteKey} failed`);
       }
-      if (this.behaviour === 'refuse') {
+      if (this.behavior === 'refuse') {
         throw new RefusedRequestError(`Upload of ${remoteKey} was refused`);
       }
       mkdirSync(this.directory, { recursive: true });

@@ -1,5 +1,6 @@
 import type { Booking } from '../../src/domain/booking';
 import type { Driver } from '../../src/domain/driver';
+import { MINUTE_MS } from '../../src/domain/duration';
 import type { Journey } from '../../src/domain/journey';
 import type { LoadAlert } from '../../src/domain/load-alert';
 import type { Position } from '../../src/domain/location-fix';
@@ -14,6 +15,11 @@ import type { Stop } from '../../src/domain/stop';
 
 export const DRIVER_ID = 'driver-1';
 export const BASE_TIME = new Date('2027-01-08T10:00:00Z');
+
+/** Returns the time `minute` minutes after `BASE_TIME`. */
+export function getTimeAtMinute(minute: number) {
+  return new Date(BASE_TIME.getTime() + minute * MINUTE_MS);
+}
 
 /** Returns a record's document fields. */
 export function omitId<TRecord extends { id: string }>(record: TRecord) {

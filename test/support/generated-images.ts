@@ -9,10 +9,10 @@ import {
   type Size,
 } from '../../src/domain/quadrilateral';
 
-type Colour = [red: number, green: number, blue: number];
+type Color = [red: number, green: number, blue: number];
 
 /** Returns the colour at `point`, whose coordinates are fractions of the width and height. */
-export type Pattern = (point: Point) => Colour;
+export type Pattern = (point: Point) => Color;
 
 const PHOTO_SIZE: Size = { width: 384, height: 512 };
 const FRAME_SIZE: Size = { width: 192, height: 256 };
@@ -30,7 +30,7 @@ export function createQuadrilateral(
   return [topLeft, topRight, bottomRight, bottomLeft];
 }
 
-export function createGray(level: number): Colour {
+export function createGray(level: number): Color {
   return [level, level, level];
 }
 
@@ -59,7 +59,7 @@ export function createStripePattern(stripeCount: number): Pattern {
 }
 
 /** Returns rows of short dark marks on `paper`. */
-export function createTextPattern(paper: Colour): Pattern {
+export function createTextPattern(paper: Color): Pattern {
   return ({ x, y }) => {
     const isInk = (y * 30) % 1 < 0.25 && (x * 40) % 1 < 0.6;
     return isInk ? createGray(INK_LEVEL) : paper;
@@ -76,7 +76,7 @@ export function overlayQuadrilateral(
     containsPoint(corners, point) ? foreground(point) : background(point);
 }
 
-function getPixelCentre(index: number, { width, height }: Size): Point {
+function getPixelCenter(index: number, { width, height }: Size): Point {
   return {
     x: ((index % width) + 0.5) / width,
     y: (Math.floor(index / width) + 0.5) / height,
@@ -96,7 +96,7 @@ export function renderPhoto(
     pixelFormat.indexOf(component),
   );
   for (let index = 0; index < width * height; index++) {
-    pattern(getPixelCentre(index, { width, height })).forEach(
+    pattern(getPixelCenter(index, { width, height })).forEach(
       (level, componentIndex) => {
         pixels[index * 4 + byteOffsets[componentIndex]] = level;
       },
@@ -108,7 +108,7 @@ export function renderPhoto(
 export function renderFrame(pattern: Pattern): LumaImage {
   const pixels = new Uint8Array(FRAME_SIZE.width * FRAME_SIZE.height).map(
     (_, index) => {
-      const [red, green, blue] = pattern(getPixelCentre(index, FRAME_SIZE));
+      const [red, green, blue] = pattern(getPixelCenter(index, FRAME_SIZE));
       return 0.299 * red + 0.587 * green + 0.114 * blue;
     },
   );

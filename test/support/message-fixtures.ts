@@ -4,9 +4,8 @@ import {
   getConversationId,
   type Conversation,
 } from '../../src/domain/conversation';
-import { MINUTE_MS } from '../../src/domain/duration';
 import { getMessageCollection, type Message } from '../../src/domain/message';
-import { BASE_TIME, buildMessage, DRIVER_ID } from './builders';
+import { buildMessage, DRIVER_ID, getTimeAtMinute } from './builders';
 import type { TestServer } from './test-server';
 
 export const CONTROLLER = { id: 'controller', name: 'Controller' };
@@ -17,11 +16,6 @@ export const CONTROLLER_CONVERSATION_ID = getConversationId(
 export const controllerMessageCollection = getMessageCollection(
   CONTROLLER_CONVERSATION_ID,
 );
-
-/** Returns the time `minute` minutes after `BASE_TIME`. */
-export function getTimeAtMinute(minute: number) {
-  return new Date(BASE_TIME.getTime() + minute * MINUTE_MS);
-}
 
 /** The controller's "Message <minute>" to `DRIVER_ID`, received at `getTimeAtMinute(minute)`. */
 export function buildIncomingMessage(

@@ -1,4 +1,4 @@
-export type HapticEffect = 'impact' | 'success' | 'error';
+type HapticEffect = 'impact' | 'success' | 'error';
 
 export interface Haptics {
   playEffect(effect: HapticEffect): void;

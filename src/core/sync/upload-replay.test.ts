@@ -92,7 +92,7 @@ it('consumes no retry on a network that is connected but passes no traffic', asy
 });
 
 it('fails a refused upload without retrying', async () => {
-  fixture.mediaStore.behaviour = 'refuse';
+  fixture.mediaStore.behavior = 'refuse';
 
   await sendPhoto();
 
@@ -111,7 +111,7 @@ it('fails at once when the file is missing', async () => {
 
 describe('when uploads fail', () => {
   beforeEach(async () => {
-    fixture.mediaStore.behaviour = 'fail';
+    fixture.mediaStore.behavior = 'fail';
     await sendPhoto();
   });
 
@@ -158,7 +158,7 @@ describe('when uploads fail', () => {
 
   it('uploads on a manual retry', async () => {
     await jest.advanceTimersByTimeAsync(HOUR_MS);
-    fixture.mediaStore.behaviour = 'succeed';
+    fixture.mediaStore.behavior = 'succeed';
 
     await fixture.session.queue.retryEntry(getLocalPhoto().queueEntry.id);
     await fixture.session.queue.replay();

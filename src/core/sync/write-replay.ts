@@ -5,7 +5,7 @@ import { classifyRefusal } from './refusal';
 import type { StepResult } from './replay-loop';
 import type { SyncContext } from './sync-context';
 
-export const MAX_BATCH_WRITE_COUNT = 50;
+const MAX_BATCH_WRITE_COUNT = 50;
 
 /** Commits the leading `pendingEntries` as one batch. Rejects, keeping them queued, on a network error. */
 export async function sendNextBatch(

@@ -8,7 +8,7 @@ interface SyncData {
   unsentEntries: readonly QueueEntry[];
 }
 
-export interface UnsentCounts {
+interface UnsentCounts {
   /** Waiting and failed entries together. */
   unsentCount: number;
   failedCount: number;

@@ -41,7 +41,7 @@ import { BASE_TIME, buildPosition } from '../../support/builders';
 import type { ExpectedRecord } from './action-log';
 import { getControllerConversationId } from './displayed-state';
 
-export interface ActionContext {
+interface ActionContext {
   session: DriverSession;
   files: FileSystem;
   /** Greater for each action, so it makes the action's input distinct. */

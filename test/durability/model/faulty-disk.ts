@@ -3,7 +3,7 @@ import { FakeFileSystem } from '../../fakes/fake-file-system';
 import { FakeStorage } from '../../fakes/fake-storage';
 
 /** `slow`: one call finishes per step of the schedule, so other events occur during a call. */
-export type DiskMode = 'working' | 'slow' | 'full';
+type DiskMode = 'working' | 'slow' | 'full';
 
 /** AsyncStorage does not list its keys in the order of their insertion. */
 class UnorderedStorage extends FakeStorage {

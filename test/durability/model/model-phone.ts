@@ -25,7 +25,7 @@ import { FaultyDisk } from './faulty-disk';
 import { FaultyNetwork } from './faulty-network';
 import { ModelServer } from './model-server';
 
-export const DRIVER_IDS = ['driver-1', 'driver-2'];
+const DRIVER_IDS = ['driver-1', 'driver-2'];
 
 /** Promises settle between two timer steps. */
 const TIMER_STEP_MS = 30 * SECOND_MS;

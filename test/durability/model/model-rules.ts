@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { DocumentFields } from '../../../src/core/interfaces/remote-database.interface';
 
 /** One document of a commit. Like Firestore's rules, these see only the states before and after the whole commit. */
-export interface DocumentChange {
+interface DocumentChange {
   path: string;
   before: DocumentFields | undefined;
   after: DocumentFields;

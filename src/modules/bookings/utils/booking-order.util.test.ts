@@ -1,16 +1,14 @@
 import {
   buildDeliveryStop,
   buildStop,
+  getTimeAtMinute,
 } from '../../../../test/support/builders';
-import {
-  buildLocalBooking,
-  getTimeAfterBase,
-} from '../../../../test/support/local-booking';
+import { buildLocalBooking } from '../../../../test/support/booking-fixtures';
 import { getActiveBookings, getClosedBookings } from './booking-order.util';
 
 function buildDueBooking(id, dueMinute, offerResponse) {
   const stops = [
-    buildStop({ dueAt: getTimeAfterBase(dueMinute) }),
+    buildStop({ dueAt: getTimeAtMinute(dueMinute) }),
     buildDeliveryStop(),
   ];
   return buildLocalBooking(0, { id, stops, offerResponse });
@@ -58,7 +56,7 @@ it('orders closed bookings newest first', () => {
     buildLocalBooking(4, { id: 'completed' }),
     buildLocalBooking(1, {
       id: 'cancelled',
-      cancelledAt: getTimeAfterBase(60),
+      cancelledAt: getTimeAtMinute(60),
     }),
     buildLocalBooking(1, { id: 'active' }),
   ];

@@ -2,7 +2,7 @@ import { BASE_TIME, buildPod } from '../../../../test/support/builders';
 import {
   buildLocalBooking,
   THREE_STOPS,
-} from '../../../../test/support/local-booking';
+} from '../../../../test/support/booking-fixtures';
 import { getBookingOutcome } from './booking-outcome.util';
 import { getStatusBadge } from './booking-text.util';
 

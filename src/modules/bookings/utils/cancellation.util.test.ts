@@ -1,15 +1,13 @@
 import {
   BASE_TIME,
   buildMilestoneEvent,
+  getTimeAtMinute,
 } from '../../../../test/support/builders';
-import {
-  buildLocalBooking,
-  getTimeAfterBase,
-} from '../../../../test/support/local-booking';
+import { buildLocalBooking } from '../../../../test/support/booking-fixtures';
 import { needsCancellationNotice } from './cancellation.util';
 
 const CANCELLATION = { status: 'cancelled', cancelledAt: BASE_TIME };
-const TWO_DAYS_LATER = getTimeAfterBase(48 * 60);
+const TWO_DAYS_LATER = getTimeAtMinute(48 * 60);
 
 it('announces the cancellation of an accepted booking for a day', () => {
   const booking = buildLocalBooking(0, CANCELLATION);

@@ -1,12 +1,12 @@
 import {
   buildMilestoneEvent,
   buildPod,
+  getTimeAtMinute,
 } from '../../../../test/support/builders';
 import {
   buildLocalBooking,
-  getTimeAfterBase,
   THREE_STOPS,
-} from '../../../../test/support/local-booking';
+} from '../../../../test/support/booking-fixtures';
 
 it.each([
   ['pending', 'in_progress'],
@@ -69,7 +69,7 @@ it('lets the earliest pod of a stop decide its outcome', () => {
     buildPod({
       id: 'pod-2',
       deliveryOutcome: 'refused',
-      signedAt: getTimeAfterBase(1),
+      signedAt: getTimeAtMinute(1),
     }),
   ];
 

@@ -1,7 +1,7 @@
 import {
   buildLocalBooking,
   THREE_STOPS,
-} from '../../../../test/support/local-booking';
+} from '../../../../test/support/booking-fixtures';
 import { getMilestoneSteps, groupStops } from './stop-groups.util';
 
 it('keeps a skipped delivery among the remaining stops', () => {

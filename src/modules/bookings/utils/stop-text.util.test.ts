@@ -1,8 +1,9 @@
-import { BASE_TIME, buildStop } from '../../../../test/support/builders';
 import {
-  buildLocalBooking,
-  getTimeAfterBase,
-} from '../../../../test/support/local-booking';
+  BASE_TIME,
+  buildStop,
+  getTimeAtMinute,
+} from '../../../../test/support/builders';
+import { buildLocalBooking } from '../../../../test/support/booking-fixtures';
 import {
   describeDueTime,
   describeEta,
@@ -45,7 +46,7 @@ it.each([
   (_case, milestoneCount, overrides, expected) => {
     const booking = buildLocalBooking(milestoneCount, overrides);
 
-    expect(formatTimeOnSite(booking, buildStop(), getTimeAfterBase(75))).toBe(
+    expect(formatTimeOnSite(booking, buildStop(), getTimeAtMinute(75))).toBe(
       expected,
     );
   },

@@ -14,7 +14,7 @@ const MAX_RECENT_PLACE_COUNT = 6;
 export type LocalJourney = LocalRecord<Journey>;
 
 /** A journey whose deletion the server refused still exists. */
-export function isJourneyDeleted(journey: LocalJourney): boolean {
+function isJourneyDeleted(journey: LocalJourney): boolean {
   return journey.deleted && journey.syncState !== 'failed';
 }
 

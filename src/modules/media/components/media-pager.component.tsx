@@ -30,7 +30,7 @@ export function MediaPager({
     item.remoteKey,
   );
 
-  function selectNeighbour(indexOffset: number): void {
+  function selectNeighbor(indexOffset: number): void {
     onSelect((items[index + indexOffset] ?? item).id);
   }
 
@@ -40,7 +40,7 @@ export function MediaPager({
         key={item.id}
         uri={uri}
         label={title}
-        onSwipe={selectNeighbour}
+        onSwipe={selectNeighbor}
       />
     );
   }

@@ -4,7 +4,7 @@ const LAYOUT = {
   view: { width: 400, height: 800 },
   content: { width: 400, height: 300 },
 };
-const CENTRE = { x: 200, y: 400 };
+const CENTER = { x: 200, y: 400 };
 const NO_ZOOM = { scale: 1, x: 0, y: 0 };
 
 it('keeps the content under the focus while scaling', () => {
@@ -16,11 +16,11 @@ it('keeps the content under the focus while scaling', () => {
 });
 
 it('stops at the maximum scale', () => {
-  expect(scaleZoom(NO_ZOOM, 50, CENTRE, LAYOUT).scale).toBe(MAX_SCALE);
+  expect(scaleZoom(NO_ZOOM, 50, CENTER, LAYOUT).scale).toBe(MAX_SCALE);
 });
 
 it('centres the whole image after a pinch below scale 1', () => {
-  expect(scaleZoom({ scale: 3, x: 250, y: 40 }, 0.4, CENTRE, LAYOUT)).toEqual(
+  expect(scaleZoom({ scale: 3, x: 250, y: 40 }, 0.4, CENTER, LAYOUT)).toEqual(
     NO_ZOOM,
   );
 });

@@ -3,7 +3,7 @@ import type { Point, Size } from '../../../domain/quadrilateral';
 export const MAX_SCALE = 5;
 
 /** The content is scaled about the centre of the view, then moved by `x` and `y`. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 

@@ -1,9 +1,9 @@
+import { getTimeAtMinute } from '../../../../test/support/builders';
 import {
   buildConversation,
   buildIncomingMessage,
   CONTROLLER_CONVERSATION_ID,
   controllerMessageCollection,
-  getTimeAtMinute,
 } from '../../../../test/support/message-fixtures';
 import {
   openTestSession,

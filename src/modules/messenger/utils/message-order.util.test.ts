@@ -1,5 +1,7 @@
-import { buildMessage } from '../../../../test/support/builders';
-import { getTimeAtMinute } from '../../../../test/support/message-fixtures';
+import {
+  buildMessage,
+  getTimeAtMinute,
+} from '../../../../test/support/builders';
 import { sortNewestFirst } from './message-order.util';
 
 const EARLIER = getTimeAtMinute(1);

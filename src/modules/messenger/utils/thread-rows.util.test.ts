@@ -1,8 +1,5 @@
-import { DRIVER_ID } from '../../../../test/support/builders';
-import {
-  buildIncomingMessage,
-  getTimeAtMinute,
-} from '../../../../test/support/message-fixtures';
+import { DRIVER_ID, getTimeAtMinute } from '../../../../test/support/builders';
+import { buildIncomingMessage } from '../../../../test/support/message-fixtures';
 import { createThreadRows } from './thread-rows.util';
 
 function createRowsOldestFirst(messages, recipientReadUntil?: Date) {

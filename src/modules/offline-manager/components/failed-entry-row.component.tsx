@@ -7,7 +7,7 @@ import { Summary } from '../../../shared/components/ui/list-row.component';
 import { Text } from '../../../shared/components/ui/text.component';
 import { spacing } from '../../../shared/theme/tokens';
 import { formatMoment } from '../../../shared/utils/date-format.util';
-import { ENTRY_ICONS } from './entry-icons.constant';
+import { ENTRY_ICONS } from '../entry-icons.constant';
 
 export const FailedEntryRow = memo(
   ({ entry }: { entry: QueueEntry }): ReactElement => {

@@ -6,7 +6,7 @@ import { IconCircle } from '../../../shared/components/ui/icon.component';
 import { ListRow } from '../../../shared/components/ui/list-row.component';
 import { Text } from '../../../shared/components/ui/text.component';
 import { formatDay, formatTime } from '../../../shared/utils/date-format.util';
-import { ENTRY_ICONS } from './entry-icons.constant';
+import { ENTRY_ICONS } from '../entry-icons.constant';
 
 interface WaitingEntryRowProps {
   entry: QueueEntry;

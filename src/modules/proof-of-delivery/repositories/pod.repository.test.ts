@@ -1,4 +1,4 @@
-import { buildProgressedBooking } from '../../../../test/support/local-booking';
+import { buildProgressedBooking } from '../../../../test/support/booking-fixtures';
 import { openTestSession } from '../../../../test/support/test-session';
 import { StorageError } from '../../../core/errors';
 import { bookingCollection } from '../../../domain/booking';

@@ -7,7 +7,7 @@ import {
   type Size,
 } from '../../../domain/quadrilateral';
 import { getContainedSize } from '../../media/utils/image-size.util';
-import { getMagnifierCentre } from '../utils/magnifier-position.util';
+import { getMagnifierCenter } from '../utils/magnifier-position.util';
 import { rotateCorners } from '../utils/page-corners.util';
 import type { ScanSource } from '../utils/scan-source.util';
 import { CornerHandle, HANDLE_RADIUS } from './corner-handle.component';
@@ -94,7 +94,7 @@ function MeasuredEditor({
         photoSize={photoSize}
         corners={corners}
         cornerIndex={magnifiedIndex}
-        centre={getMagnifierCentre(positions[magnifiedIndex], bounds)}
+        center={getMagnifierCenter(positions[magnifiedIndex], bounds)}
         isVisible={draggedIndex !== null}
       />
     </>

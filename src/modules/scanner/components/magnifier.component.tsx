@@ -23,7 +23,7 @@ interface MagnifierProps {
   photoSize: Size;
   corners: Quadrilateral;
   cornerIndex: number;
-  centre: Point;
+  center: Point;
   /** A hidden magnifier stays mounted, so that its image is decoded before the first drag. */
   isVisible: boolean;
 }
@@ -33,7 +33,7 @@ export function Magnifier({
   photoSize,
   corners,
   cornerIndex,
-  centre,
+  center,
   isVisible,
 }: MagnifierProps): ReactElement {
   const styles = useStyles();
@@ -52,7 +52,7 @@ export function Magnifier({
       testID="magnifier"
       style={[
         styles.lens,
-        { left: centre.x - MAGNIFIER_RADIUS, top: centre.y - MAGNIFIER_RADIUS },
+        { left: center.x - MAGNIFIER_RADIUS, top: center.y - MAGNIFIER_RADIUS },
         !isVisible && styles.hidden,
       ]}
     >

@@ -84,14 +84,14 @@ describe('cropPage', () => {
       ({ x, y }) => createGray(x > 0.5 && y > 0.5 ? 200 : 0),
       { width: 2, height: 2 },
     );
-    const centre = createQuadrilateral(
+    const center = createQuadrilateral(
       [0.25, 0.25],
       [0.75, 0.25],
       [0.75, 0.75],
       [0.25, 0.75],
     );
 
-    const page = await cropPage(photo, centre, jest.fn());
+    const page = await cropPage(photo, center, jest.fn());
 
     expect([...page.pixels]).toEqual([50, 50, 50, 255]);
   });

@@ -13,11 +13,11 @@ export function getCropSize(corners: Quadrilateral, photo: Size): Size {
   const [top, right, bottom, left] = corners.map((corner, index) =>
     getDistance(corner, corners[(index + 1) % 4]),
   );
-  const centredCorners = mapCorners(corners, ({ x, y }) => ({
+  const centeredCorners = mapCorners(corners, ({ x, y }) => ({
     x: x - photo.width / 2,
     y: y - photo.height / 2,
   }));
-  const { aspectRatio } = estimatePageShape(centredCorners, photo);
+  const { aspectRatio } = estimatePageShape(centeredCorners, photo);
   const width = Math.max(top, bottom, Math.max(left, right) * aspectRatio);
   const height = width / aspectRatio;
   const scale = Math.min(1, MAX_LONG_EDGE / Math.max(width, height));

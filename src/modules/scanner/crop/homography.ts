@@ -4,7 +4,7 @@ import {
 } from '../../../domain/quadrilateral';
 
 /** Homogeneous coordinates of the image point (x / w, y / w). */
-export interface HomogeneousVector {
+interface HomogeneousVector {
   x: number;
   y: number;
   w: number;

@@ -11,13 +11,13 @@ interface PageShape {
 /** The focal length of a phone's main camera (26 mm equivalent) over the photo's long edge. */
 const FOCAL_LENGTH_RATIO = 0.75;
 
-/** Returns the parallelogram that a pinhole camera projects onto `centredCorners`, in pixels from the photo's centre. */
+/** Returns the parallelogram that a pinhole camera projects onto `centeredCorners`, in pixels from the photo's centre. */
 export function estimatePageShape(
-  centredCorners: Quadrilateral,
+  centeredCorners: Quadrilateral,
   photo: Size,
 ): PageShape {
   const focalLength = FOCAL_LENGTH_RATIO * Math.max(photo.width, photo.height);
-  const { horizontal: top, vertical: left } = createHomography(centredCorners);
+  const { horizontal: top, vertical: left } = createHomography(centeredCorners);
   const width = Math.hypot(top.x, top.y, top.w * focalLength);
   const height = Math.hypot(left.x, left.y, left.w * focalLength);
   const dotProduct =

@@ -36,10 +36,10 @@ function startAtTopLeft(corners: Quadrilateral): Quadrilateral {
 }
 
 function normalizeCorners(
-  centredCorners: Quadrilateral,
+  centeredCorners: Quadrilateral,
   { width, height }: Size,
 ): Quadrilateral {
-  return mapCorners(centredCorners, ({ x, y }) => ({
+  return mapCorners(centeredCorners, ({ x, y }) => ({
     x: Math.max(0, Math.min(1, x / width + 0.5)),
     y: Math.max(0, Math.min(1, y / height + 0.5)),
   }));
@@ -48,13 +48,13 @@ function normalizeCorners(
 function detectPage(luma: Channel, blueness?: Channel): Quadrilateral | null {
   const lumaWithoutText = suppressText(luma);
   const lumaEdges = findEdges(lumaWithoutText, LUMA_HALF_STRENGTH_STEP);
-  const colourEdges = blueness
+  const colorEdges = blueness
     ? findEdges(
         inpaintText(blueness, luma, lumaWithoutText),
         BLUENESS_HALF_STRENGTH_STEP,
       )
     : [];
-  const edgeIndex = createEdgeIndex(lumaEdges.concat(colourEdges), luma);
+  const edgeIndex = createEdgeIndex(lumaEdges.concat(colorEdges), luma);
   const lines = findLines(edgeIndex)
     .flatMap(line => measureLineSupport(edgeIndex, line))
     .concat(createBorderLines(luma));

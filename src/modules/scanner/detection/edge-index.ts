@@ -23,10 +23,10 @@ function getAngleBin(angle: number): number {
   );
 }
 
-/** Returns the angle bins at most `spread` from `centreBin`. */
-export function getNearbyBins(centreBin: number, spread: number): number[] {
+/** Returns the angle bins at most `spread` from `centerBin`. */
+export function getNearbyBins(centerBin: number, spread: number): number[] {
   const bins: number[] = [];
-  for (let bin = centreBin - spread; bin <= centreBin + spread; bin++) {
+  for (let bin = centerBin - spread; bin <= centerBin + spread; bin++) {
     bins.push((bin + ANGLE_BIN_COUNT) % ANGLE_BIN_COUNT);
   }
   return bins;

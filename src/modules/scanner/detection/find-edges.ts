@@ -28,9 +28,9 @@ function computeSobelGradients({ width, pixels }: Channel): Gradients {
   const endIndex = pixels.length - width - 1;
   // The 3 × 3 window slides right, so only its right column is read at each pixel.
   let leftSum = 0;
-  let centreSum = 0;
+  let centerSum = 0;
   let leftDifference = 0;
-  let centreDifference = 0;
+  let centerDifference = 0;
   for (let index = width; index < endIndex; index++) {
     const rightIndex = index + 1;
     const above = pixels[rightIndex - width];
@@ -38,14 +38,14 @@ function computeSobelGradients({ width, pixels }: Channel): Gradients {
     const rightSum = above + 2 * pixels[rightIndex] + below;
     const rightDifference = below - above;
     const gradientX = rightSum - leftSum;
-    const gradientY = leftDifference + 2 * centreDifference + rightDifference;
+    const gradientY = leftDifference + 2 * centerDifference + rightDifference;
     horizontal[index] = gradientX;
     vertical[index] = gradientY;
     squaredMagnitudes[index] = gradientX * gradientX + gradientY * gradientY;
-    leftSum = centreSum;
-    centreSum = rightSum;
-    leftDifference = centreDifference;
-    centreDifference = rightDifference;
+    leftSum = centerSum;
+    centerSum = rightSum;
+    leftDifference = centerDifference;
+    centerDifference = rightDifference;
   }
   return { horizontal, vertical, squaredMagnitudes };
 }
@@ -70,9 +70,9 @@ export function findEdges(
       }
       const gradientX = horizontal[index];
       const isVerticalEdge = 2 * gradientX * gradientX > current;
-      const neighbourOffset = isVerticalEdge ? 1 : width;
-      const previous = squaredMagnitudes[index - neighbourOffset];
-      const next = squaredMagnitudes[index + neighbourOffset];
+      const neighborOffset = isVerticalEdge ? 1 : width;
+      const previous = squaredMagnitudes[index - neighborOffset];
+      const next = squaredMagnitudes[index + neighborOffset];
       if (current > previous && current >= next) {
         const step = Math.sqrt(current) / SOBEL_GAIN;
         const shift = (next - previous) / (previous + current + next);

@@ -25,10 +25,10 @@ function measureProfile(edgeIndex: EdgeIndex, line: Line): Float32Array {
   const halfSpacing =
     0.5 / Math.max(Math.abs(line.normalX), Math.abs(line.normalY));
   for (const edge of findInliers(edgeIndex, line)) {
-    const centre = getPositionOnLine(line, edge) + edgeIndex.radius;
+    const center = getPositionOnLine(line, edge) + edgeIndex.radius;
     for (
-      let index = Math.ceil(centre - halfSpacing);
-      index < centre + halfSpacing;
+      let index = Math.ceil(center - halfSpacing);
+      index < center + halfSpacing;
       index++
     ) {
       // Channels that agree combine as independent probabilities.

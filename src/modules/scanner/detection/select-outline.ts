@@ -41,11 +41,11 @@ function getPlausibility(outline: Outline, imageSize: Size): number {
   }
   const corners = getOutlineCorners(outline);
   const { skew } = estimatePageShape(corners, imageSize);
-  const centreX = corners.reduce((sum, { x }) => sum + x, 0) / 4;
-  const centreY = corners.reduce((sum, { y }) => sum + y, 0) / 4;
+  const centerX = corners.reduce((sum, { x }) => sum + x, 0) / 4;
+  const centerY = corners.reduce((sum, { y }) => sum + y, 0) / 4;
   const offset = Math.hypot(
-    centreX / imageSize.width,
-    centreY / imageSize.height,
+    centerX / imageSize.width,
+    centerY / imageSize.height,
   );
   return Math.exp(
     -((skew / SKEW_TOLERANCE) ** 2 + (offset / OFFSET_TOLERANCE) ** 2),

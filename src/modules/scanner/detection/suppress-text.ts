@@ -44,16 +44,16 @@ export function suppressText(channel: Channel): Channel {
 }
 
 /**
- * Replaces `colour` with that of the neighbouring paper wherever `suppressText` erased a mark.
+ * Replaces `color` with that of the neighbouring paper wherever `suppressText` erased a mark.
  * Closing cannot do this, because ink is bluer than yellow paper and yellower than white paper.
  */
 export function inpaintText(
-  colour: Channel,
+  color: Channel,
   luma: Channel,
   lumaWithoutText: Channel,
 ): Channel {
-  const { width } = colour;
-  const pixels = colour.pixels.slice();
+  const { width } = color;
+  const pixels = color.pixels.slice();
   for (let index = width; index < pixels.length; index++) {
     if (
       lumaWithoutText.pixels[index] - luma.pixels[index] >=
@@ -64,5 +64,5 @@ export function inpaintText(
       );
     }
   }
-  return { ...colour, pixels };
+  return { ...color, pixels };
 }

@@ -6,7 +6,7 @@ import { detectPageInFrame } from '../detection/detect-page';
 
 export const MIN_IDLE_MS = 120;
 
-export interface LiveOutline {
+interface LiveOutline {
   /** Fractions of `frameSize`. */
   corners: Quadrilateral;
   frameSize: Size;

@@ -10,7 +10,7 @@ const EDGE_DISTANCE = MAGNIFIER_RADIUS + 8;
  * Returns the magnifier's centre within `bounds`: above the finger or, near the top edge,
  * on the far side. It is never under the hand.
  */
-export function getMagnifierCentre(finger: Point, bounds: Size): Point {
+export function getMagnifierCenter(finger: Point, bounds: Size): Point {
   const minX = EDGE_DISTANCE;
   const maxX = bounds.width - EDGE_DISTANCE;
   const y = finger.y - FINGER_DISTANCE;

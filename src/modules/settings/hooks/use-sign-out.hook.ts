@@ -5,7 +5,7 @@ import { useServices } from '../../../shared/context/services.context';
 import { useSession } from '../../../shared/context/session.context';
 import { useAction, type Action } from '../../../shared/hooks/use-action.hook';
 import { formatCount } from '../../../shared/utils/number-format.util';
-import { stopTracking } from '../../tracking/tracking-switch';
+import { getTracker } from '../../tracking/tracker';
 
 const FINAL_REPLAY_TIMEOUT_MS = 5 * SECOND_MS;
 
@@ -33,7 +33,7 @@ export function useSignOut(): Action {
       return;
     }
     try {
-      await stopTracking(services, session);
+      await getTracker(services, session).switchOff();
       await withTimeout(session.queue.replay(), FINAL_REPLAY_TIMEOUT_MS);
     } catch {
       // Signing out stops capture regardless, and the map hides a driver after 10 minutes without a fix.

@@ -8,7 +8,7 @@ import type { LocationProblem } from './location-problem.util';
 
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
-export interface VisibilityInput {
+interface VisibilityInput {
   /** The switch on this phone. */
   isOn: boolean;
   /** The driver's record, which another phone can also set. */

@@ -6,7 +6,7 @@ import { Text } from './text.component';
 
 const MAX_DISPLAYED_COUNT = 99;
 
-export interface BadgeCount {
+interface BadgeCount {
   count: number;
   /** There are more than `count`, but the phone does not know how many. */
   isLowerBound?: boolean;

@@ -17,8 +17,11 @@ import {
 import { Button } from '../../../../shared/components/ui/button.component';
 import { Chip } from '../../../../shared/components/ui/chip.component';
 import type { ScreenProps } from '../../../../shared/routes';
-import { applyCommonCaption, COMMON_CAPTIONS } from './refusal-evidence.util';
-import { RefusalPhotos } from './refusal-photos.component';
+import {
+  applyCommonCaption,
+  COMMON_CAPTIONS,
+} from '../../utils/refusal-evidence.util';
+import { RefusalPhotos } from '../../components/refusal-photos.component';
 import { useRefusalViewModel } from './refusal.view-model';
 
 export function RefusalScreen({

@@ -21,7 +21,7 @@ import {
   getEligiblePhotos,
   getMissingEvidenceMessage,
   getSelectedPhoto,
-} from './refusal-evidence.util';
+} from '../../utils/refusal-evidence.util';
 
 interface RefusalViewModel {
   targetLabel: string;

@@ -19,7 +19,7 @@ import { createSignatureSvg, hasStroke } from '../../utils/signature.util';
 import {
   signatureFormSchema,
   type SignatureFormValues,
-} from './signature-form.schema';
+} from '../../signature-form.schema';
 
 interface SignatureViewModel {
   subtitle: string | undefined;

@@ -46,7 +46,7 @@ export function AboutScreen(): ReactElement {
             icon="document-text-outline"
             label="CC BY 4.0 licence"
             trailingIcon="open-outline"
-            onPress={viewModel.openGeoNamesLicence}
+            onPress={viewModel.openGeoNamesLicense}
           />
         </ListGroup>
         <ListGroup title="Type and icons">

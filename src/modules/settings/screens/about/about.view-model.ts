@@ -3,13 +3,13 @@ import { useServices } from '../../../../shared/context/services.context';
 import { useAction } from '../../../../shared/hooks/use-action.hook';
 
 const GEONAMES_URL = 'https://www.geonames.org';
-const GEONAMES_LICENCE_URL = 'https://creativecommons.org/licenses/by/4.0/';
+const GEONAMES_LICENSE_URL = 'https://creativecommons.org/licenses/by/4.0/';
 
 interface AboutViewModel {
   appVersion: string;
   openPrivacyPolicy: () => void;
   openGeoNames: () => void;
-  openGeoNamesLicence: () => void;
+  openGeoNamesLicense: () => void;
 }
 
 export function useAboutViewModel(): AboutViewModel {
@@ -19,6 +19,6 @@ export function useAboutViewModel(): AboutViewModel {
     appVersion: buildConfig.appVersion,
     openPrivacyPolicy: () => openUrl.run(privacyPolicyUrl),
     openGeoNames: () => openUrl.run(GEONAMES_URL),
-    openGeoNamesLicence: () => openUrl.run(GEONAMES_LICENCE_URL),
+    openGeoNamesLicense: () => openUrl.run(GEONAMES_LICENSE_URL),
   };
 }

@@ -1,22 +1,19 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../../../shared/components/feedback/banner.component';
-import { Field } from '../../../../shared/components/form/field.component';
-import { Column } from '../../../../shared/components/layout/stack.component';
-import {
-  Icon,
-  IconCircle,
-} from '../../../../shared/components/ui/icon.component';
-import { Text } from '../../../../shared/components/ui/text.component';
-import { Touchable } from '../../../../shared/components/ui/touchable.component';
-import { createStyleHook } from '../../../../shared/theme/theme';
-import { radii, spacing } from '../../../../shared/theme/tokens';
-import { formatTime } from '../../../../shared/utils/date-format.util';
-import { MediaThumbnail } from '../../../media/components/media-thumbnail.component';
-import { ThumbnailGrid } from '../../../media/components/thumbnail-grid.component';
+import { Banner } from '../../../shared/components/feedback/banner.component';
+import { Field } from '../../../shared/components/form/field.component';
+import { Column } from '../../../shared/components/layout/stack.component';
+import { Icon, IconCircle } from '../../../shared/components/ui/icon.component';
+import { Text } from '../../../shared/components/ui/text.component';
+import { Touchable } from '../../../shared/components/ui/touchable.component';
+import { createStyleHook } from '../../../shared/theme/theme';
+import { radii, spacing } from '../../../shared/theme/tokens';
+import { formatTime } from '../../../shared/utils/date-format.util';
+import { MediaThumbnail } from '../../media/components/media-thumbnail.component';
+import { ThumbnailGrid } from '../../media/components/thumbnail-grid.component';
 import {
   getLimitMessage,
   type LocalMediaItem,
-} from '../../../media/utils/media-item.util';
+} from '../../media/utils/media-item.util';
 
 interface RefusalPhotosProps {
   photos: LocalMediaItem[];

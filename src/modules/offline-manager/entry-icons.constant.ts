@@ -1,5 +1,5 @@
-import type { QueueEntry } from '../../../core/sync/queue-entry';
-import type { IconName } from '../../../shared/components/ui/icon.component';
+import type { QueueEntry } from '../../core/sync/queue-entry';
+import type { IconName } from '../../shared/components/ui/icon.component';
 
 export const ENTRY_ICONS: Record<QueueEntry['kind'], IconName> = {
   'offer-response': 'cube-outline',

@@ -1,12 +1,11 @@
 import type { Booking } from '../../src/domain/booking';
-import { MINUTE_MS } from '../../src/domain/duration';
 import { createLocalBooking } from '../../src/modules/bookings/utils/local-booking.util';
 import {
-  BASE_TIME,
   buildAcceptedBooking,
   buildDeliveryStop,
   buildStop,
   listRouteMilestones,
+  getTimeAtMinute,
 } from './builders';
 
 /** `pickup-1`, `delivery-1` and `delivery-2`. */
@@ -23,10 +22,6 @@ export const THREE_STOPS = [
   }),
 ];
 
-export function getTimeAfterBase(minuteCount: number) {
-  return new Date(BASE_TIME.getTime() + minuteCount * MINUTE_MS);
-}
-
 /** An accepted booking with its first `milestoneCount` milestones, ten minutes apart from `BASE_TIME`. */
 export function buildProgressedBooking(
   milestoneCount: number,
@@ -37,7 +32,7 @@ export function buildProgressedBooking(
     .slice(0, milestoneCount)
     .map((milestone, index) => ({
       ...milestone,
-      occurredAt: getTimeAfterBase(index * 10),
+      occurredAt: getTimeAtMinute(index * 10),
     }));
   return { ...booking, milestones };
 }

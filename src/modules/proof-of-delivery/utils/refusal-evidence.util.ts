@@ -1,9 +1,9 @@
-import { MAX_CAPTION_LENGTH } from '../../../../domain/fields';
+import { MAX_CAPTION_LENGTH } from '../../../domain/fields';
 import {
   getUsableItems,
   isLimitReached,
   type LocalMediaItem,
-} from '../../../media/utils/media-item.util';
+} from '../../media/utils/media-item.util';
 
 export const COMMON_CAPTIONS = [
   'Gate closed',

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { MAX_CAPTION_LENGTH, MAX_NAME_LENGTH } from '../../../../domain/fields';
-import { MIN_SIGNER_NAME_LENGTH } from '../../../../domain/pod';
+import { MAX_CAPTION_LENGTH, MAX_NAME_LENGTH } from '../../domain/fields';
+import { MIN_SIGNER_NAME_LENGTH } from '../../domain/pod';
 
 export const signatureFormSchema = v.object({
   signerName: v.pipe(
