@@ -52,6 +52,27 @@ function waitForStoredMessageCount(phone, expectedCount: number) {
 }
 
 describe('the conversation list', () => {
+  it('keeps nothing of a thread that the server has deleted', async () => {
+    const conversation = buildConversation(1, {
+      sender: { id: 'jo', name: 'Jo Okafor' },
+    });
+    database.putRecords(conversationCollection, [conversation]);
+    const { storage } = await signInToFakeDatabase(database);
+    await openThread('Jo Okafor');
+    await submitMessage('Is the M6 clear?');
+    await screen.findByLabelText('Sent');
+    await pressButton('Back');
+    await screen.findByLabelText(/^Jo Okafor, You: Is the M6 clear/);
+
+    database.deleteDocument(`conversations/${conversation.id}`);
+
+    await waitUntil(() =>
+      expect([...storage.textByKey.values()].join()).not.toMatch(
+        /Jo Okafor|M6 clear/,
+      ),
+    );
+  });
+
   it('has the controller before any message exists', async () => {
     await signInToFakeDatabase(database);
 

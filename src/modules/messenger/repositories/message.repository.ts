@@ -6,6 +6,7 @@ import { createId } from '../../../core/utils/id.util';
 import {
   conversationCollection,
   getConversationId,
+  getParticipantIds,
   type Conversation,
 } from '../../../domain/conversation';
 import {
@@ -15,7 +16,7 @@ import {
 import { formatCount } from '../../../shared/utils/number-format.util';
 import { getLatestReceivedAt } from '../utils/message-order.util';
 import { isController, type Participant } from '../utils/participant.util';
-import { getDraftText, saveDraft } from './draft.repository';
+import { draftCollection, getDraftText, saveDraft } from './draft.repository';
 
 const MESSAGE_PAGE_SIZE = 25;
 export const PREFETCH_PAGE_SIZE = 10;
@@ -62,9 +63,7 @@ async function pruneMessagesBeforeGap(
   storedUntil: Date,
 ): Promise<void> {
   // A live listener keeps the stored messages contiguous itself.
-  if (
-    mirror.getListener(getMessagesQuery(conversationId)).state.status === 'live'
-  ) {
+  if (isThreadLive(mirror, conversationId)) {
     return;
   }
   const collection = getMessageCollection(conversationId);
@@ -77,6 +76,40 @@ async function pruneMessagesBeforeGap(
   if (confirmedMessages.length - olderIds.length >= PREFETCH_PAGE_SIZE) {
     await records.removeRecords(collection, olderIds);
   }
+}
+
+/** Removes a thread's messages and its empty draft from the phone, unless it is open or has unsent messages. */
+export async function pruneThread(
+  session: DriverSession,
+  conversationId: string,
+): Promise<void> {
+  const { mirror, records } = session;
+  const collection = getMessageCollection(conversationId);
+  const messages = records.getRecords(collection);
+  if (
+    isThreadLive(mirror, conversationId) ||
+    messages.some(({ syncState }) => syncState !== 'synced')
+  ) {
+    return;
+  }
+  await records.removeRecords(
+    collection,
+    messages.map(({ id }) => id),
+  );
+  await records.removeRecords(
+    draftCollection,
+    getParticipantIds(conversationId).filter(
+      id => getDraftText(session, id) === '',
+    ),
+  );
+}
+
+function isThreadLive(
+  mirror: DriverSession['mirror'],
+  conversationId: string,
+): boolean {
+  const listener = mirror.getListener(getMessagesQuery(conversationId));
+  return listener.state.status === 'live';
 }
 
 /** Enqueues `text`, trimmed. Blank text is ignored. */
