@@ -1,6 +1,6 @@
 import { buildJourney } from '../../../../test/support/builders';
 import { openTestSession } from '../../../../test/support/test-session';
-import { HOUR_MS } from '../../../domain/duration';
+import { DAY_MS, HOUR_MS } from '../../../domain/duration';
 import { journeyCollection } from '../../../domain/journey';
 import { EMPTY_PLACE } from '../../../domain/place';
 import { getNextRevision } from '../../../domain/revision';
@@ -25,11 +25,31 @@ async function openOfflineSession(storedJourneys = []) {
   return fixture.session;
 }
 
-it('keeps the same upcoming query for a session', async () => {
-  const session = await openOfflineSession();
-  const firstQuery = getUpcomingJourneysQuery(session);
+describe('getUpcomingJourneysQuery', () => {
+  beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 8, 10) }));
+  afterEach(() => jest.useRealTimers());
 
-  expect(getUpcomingJourneysQuery(session)).toBe(firstQuery);
+  it('stays equal within a day', async () => {
+    const session = await openOfflineSession();
+    const firstQuery = getUpcomingJourneysQuery(session);
+
+    jest.setSystemTime(Date.now() + HOUR_MS);
+
+    expect(getUpcomingJourneysQuery(session)).toEqual(firstQuery);
+  });
+
+  it('advances its cutoff in a session that lasts for days', async () => {
+    const session = await openOfflineSession();
+    getUpcomingJourneysQuery(session);
+
+    jest.setSystemTime(Date.now() + 14 * DAY_MS);
+
+    expect(getUpcomingJourneysQuery(session).filters).toContainEqual([
+      'departAt',
+      '>=',
+      new Date(2027, 0, 22),
+    ]);
+  });
 });
 
 it.each([

@@ -1,3 +1,4 @@
+import { startOfDay } from 'date-fns/startOfDay';
 import { ActionError } from '../../../core/errors';
 import type {
   QueryFilter,
@@ -32,20 +33,16 @@ import {
 
 const JOURNEY_PAGE_SIZE = 20;
 
-const upcomingQueryBySession = new WeakMap<DriverSession, RemoteQuery>();
-
-/** The cutoff is fixed by the session's first call, so every caller shares one listener. */
+/** The cutoff changes once a day, so callers share one listener. */
 export function getUpcomingJourneysQuery(session: DriverSession): RemoteQuery {
-  const query: RemoteQuery = upcomingQueryBySession.get(session) ?? {
+  return {
     collectionPath: journeyCollection.path,
     filters: [
       ...getOwnJourneyFilters(session),
-      ['departAt', '>=', getEarliestDeparture(new Date())],
+      ['departAt', '>=', startOfDay(getEarliestDeparture(new Date()))],
     ],
     page: { orderBy: ['departAt'], direction: 'asc', size: JOURNEY_PAGE_SIZE },
   };
-  upcomingQueryBySession.set(session, query);
-  return query;
 }
 
 /** Downloads the journey that supplies the defaults. Rejects without a connection. */
