@@ -23,7 +23,8 @@ export function useAction<TArguments extends unknown[]>(
     }
     isRunningRef.current = true;
     setIsRunning(true);
-    void performAction(...actionArguments)
+    // The executor turns a synchronous exception into a rejection.
+    void new Promise(resolve => resolve(performAction(...actionArguments)))
       .catch(reportError)
       .finally(() => {
         isRunningRef.current = false;
