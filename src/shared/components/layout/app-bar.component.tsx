@@ -19,8 +19,6 @@ interface AppBarProps {
   subtitle?: string;
   /** Omitted on a tab's root screen, which has a large title instead. */
   dismissal?: keyof typeof DISMISS_BUTTONS;
-  /** Replaces going back as the effect of the dismiss button. */
-  onDismiss?: () => void;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -30,7 +28,6 @@ export function AppBar({
   title,
   subtitle,
   dismissal,
-  onDismiss,
   leading,
   trailing,
   children,
@@ -45,7 +42,7 @@ export function AppBar({
         {dismissal && (
           <IconButton
             {...DISMISS_BUTTONS[dismissal]}
-            onPress={onDismiss ?? (() => navigation.goBack())}
+            onPress={() => navigation.goBack()}
           />
         )}
         <Row gap="sm" isFlexible>
