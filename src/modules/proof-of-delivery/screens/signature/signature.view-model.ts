@@ -3,7 +3,6 @@ import { useCallback, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { MIN_SIGNER_NAME_LENGTH } from '../../../../domain/pod';
-import { getStopName } from '../../../../domain/stop';
 import { useServices } from '../../../../shared/context/services.context';
 import { useSession } from '../../../../shared/context/session.context';
 import {
@@ -13,6 +12,7 @@ import {
 import { useDiscardGuard } from '../../../../shared/hooks/use-discard-guard.hook';
 import type { RootStackParamList } from '../../../../shared/routes';
 import { useBooking } from '../../../bookings/hooks/use-bookings.hook';
+import { useTargetLabel } from '../../../media/hooks/use-target-label.hook';
 import { recordSignature } from '../../repositories/pod.repository';
 import type { Segment } from '../../utils/signature-path.util';
 import { createSignatureSvg, hasStroke } from '../../utils/signature.util';
@@ -86,10 +86,7 @@ export function useSignatureViewModel({
   }, []);
 
   return {
-    subtitle:
-      booking && stop
-        ? `${booking.reference} · ${getStopName(stop)}`
-        : undefined,
+    subtitle: useTargetLabel({ bookingId, stopId }),
     isCancelled,
     control,
     segments,
