@@ -29,14 +29,17 @@ export function getCrossProduct(
 }
 
 /** Returns false for concave, crossed, collinear or mirrored (anticlockwise) corners. */
-export function isConvexQuadrilateral(corners: Quadrilateral): boolean {
+export function isConvexQuadrilateral(
+  corners: Quadrilateral,
+  minCrossProduct = 0,
+): boolean {
   return corners.every(
     (corner, index) =>
       getCrossProduct(
         corner,
         corners[(index + 1) % 4],
         corners[(index + 2) % 4],
-      ) > 0,
+      ) > minCrossProduct,
   );
 }
 

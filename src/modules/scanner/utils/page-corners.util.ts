@@ -1,5 +1,5 @@
 import {
-  getCrossProduct,
+  isConvexQuadrilateral,
   mapCorners,
   type Point,
   type Quadrilateral,
@@ -25,14 +25,7 @@ export const WHOLE_PHOTO_CORNERS: Quadrilateral = [
 const MIN_CROSS_PRODUCT = 0.01;
 
 function canCrop(corners: Quadrilateral): boolean {
-  return corners.every(
-    (corner, index) =>
-      getCrossProduct(
-        corner,
-        corners[(index + 1) % 4],
-        corners[(index + 2) % 4],
-      ) >= MIN_CROSS_PRODUCT,
-  );
+  return isConvexQuadrilateral(corners, MIN_CROSS_PRODUCT);
 }
 
 /** Returns null unless `detectedCorners` outline a page that can be cropped and adjusted. */
