@@ -110,6 +110,32 @@ describe('a file that exists at launch', () => {
   });
 });
 
+describe('on later runs after a record was quarantined', () => {
+  async function pruneOnceWithQuarantine() {
+    fixture.session.quarantinedRecordCount = 1;
+    startPruning();
+    await jest.advanceTimersByTimeAsync(PRUNING_DELAY_MS);
+  }
+
+  it('keeps a file that may be that record’s', async () => {
+    await fixture.files.writeText(FILE_PATH, 'image');
+    await pruneOnceWithQuarantine();
+
+    act(() => setAppState('active'));
+
+    expect(await isFileKeptAfterDelay()).toBe(true);
+  });
+
+  it('removes a newer file that nothing refers to', async () => {
+    await pruneOnceWithQuarantine();
+    await fixture.files.writeText(FILE_PATH, 'image');
+
+    act(() => setAppState('active'));
+
+    expect(await isFileKeptAfterDelay()).toBe(false);
+  });
+});
+
 describe('a file without a record that is written after launch', () => {
   beforeEach(() => {
     startPruning();

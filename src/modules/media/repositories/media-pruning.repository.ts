@@ -1,9 +1,25 @@
+import * as v from 'valibot';
 import type { FileSystem } from '../../../core/interfaces/file-system.interface';
 import type { DriverSession } from '../../../core/session/driver-session';
 import { getMediaPath } from '../../../core/utils/media-path.util';
+import type { Collection } from '../../../domain/collection';
 import { mediaItemCollection } from '../../../domain/media-item';
 import { podCollection } from '../../../domain/pod';
 import { photoDraftCollection } from './photo-draft.repository';
+
+const retainedFilesSchema = v.object({
+  /** The count of quarantined records at the time. */
+  id: v.string(),
+  fileNames: v.array(v.string()),
+});
+
+/** Files that may belong to a quarantined record, which may be unsent work. */
+const retainedFilesCollection: Collection<
+  v.InferOutput<typeof retainedFilesSchema>
+> = {
+  path: 'phoneRetainedFiles',
+  schema: retainedFilesSchema,
+};
 
 /** Removes those of `fileNames` that no record, draft or queue entry refers to. */
 export async function pruneMediaFiles(
@@ -11,15 +27,22 @@ export async function pruneMediaFiles(
   files: FileSystem,
   fileNames: string[],
 ): Promise<void> {
-  // A quarantined record may be unsent work, and its file cannot be identified.
-  if (session.quarantinedRecordCount > 0) {
-    return;
-  }
+  const { driverId, quarantinedRecordCount, records } = session;
   const referencedKeys = getReferencedKeys(session);
-  for (const fileName of fileNames) {
-    if (!referencedKeys.has(fileName)) {
-      await files.remove(getMediaPath(session.driverId, fileName));
-    }
+  const unreferencedNames = fileNames.filter(name => !referencedKeys.has(name));
+  const id = String(quarantinedRecordCount);
+  // A newly quarantined record cannot name its file, so every candidate is kept.
+  if (
+    quarantinedRecordCount > 0 &&
+    records.getRecord(retainedFilesCollection, id) === null
+  ) {
+    return records.savePhoneRecord(retainedFilesCollection, {
+      id,
+      fileNames: unreferencedNames,
+    });
+  }
+  for (const fileName of unreferencedNames) {
+    await files.remove(getMediaPath(driverId, fileName));
   }
 }
 
@@ -33,6 +56,9 @@ function getReferencedKeys({
     ...records
       .getRecords(podCollection)
       .flatMap(pod => [pod.signatureKey, pod.photoKey]),
+    ...records
+      .getRecords(retainedFilesCollection)
+      .flatMap(retained => retained.fileNames),
     ...queue.getEntries().map(entry => entry.uploadKey),
   ]);
 }
