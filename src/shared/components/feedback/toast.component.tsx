@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
@@ -72,7 +72,8 @@ function presentToast(
     type,
     text1: message,
     visibilityTime,
-    position: options.title ? 'top' : 'bottom',
+    // On Android the library leaves a bottom toast under the keyboard.
+    position: options.title || Keyboard.isVisible() ? 'top' : 'bottom',
     props: options,
   });
   AccessibilityInfo.announceForAccessibility(
