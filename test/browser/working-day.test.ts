@@ -145,7 +145,7 @@ async function expectProofInConsole() {
   expect(await booking.locator('time').count()).toBe(12);
   for (const imageName of [
     'Signed by Sam Rowe',
-    'Delivery not made',
+    'Delivery refused',
     'Signed by Owen Price',
     'Signed by Grace Adeyemi',
     'Document',

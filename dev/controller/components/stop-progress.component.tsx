@@ -60,7 +60,7 @@ export function StopProgress({
       {pod?.deliveryOutcome === 'refused' && (
         <MediaFigure
           remoteKey={pod.photoKey}
-          title="Delivery not made"
+          title="Delivery refused"
           caption={pod.caption}
         />
       )}

@@ -23,6 +23,7 @@ export function useDiscardGuard(
       isClosingRef.current ||
       confirm({
         ...question,
+        icon: 'trash-outline',
         confirmLabel: 'Discard',
         cancelLabel: 'Keep',
         isDestructive: true,

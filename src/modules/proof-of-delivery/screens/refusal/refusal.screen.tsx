@@ -22,6 +22,7 @@ import {
   COMMON_CAPTIONS,
 } from '../../utils/refusal-evidence.util';
 import { RefusalPhotos } from '../../components/refusal-photos.component';
+import { REFUSAL_LABEL } from '../../../bookings/utils/booking-text.util';
 import { useRefusalViewModel } from './refusal.view-model';
 
 export function RefusalScreen({
@@ -32,7 +33,7 @@ export function RefusalScreen({
   const { missingMessage, submitRefusal } = viewModel;
   const appBar = (
     <AppBar
-      title="Refused / unavailable"
+      title={REFUSAL_LABEL}
       subtitle={viewModel.targetLabel}
       dismissal="back"
     />
