@@ -9,10 +9,15 @@ import { needsCancellationNotice } from './cancellation.util';
 const CANCELLATION = { status: 'cancelled', cancelledAt: BASE_TIME };
 const TWO_DAYS_LATER = getTimeAtMinute(48 * 60);
 
-it('announces the cancellation of an accepted booking for a day', () => {
+it('announces the cancellation of an accepted booking', () => {
   const booking = buildLocalBooking(0, CANCELLATION);
 
   expect(needsCancellationNotice(booking, BASE_TIME)).toBe(true);
+});
+
+it('stops announcing a cancellation after a day', () => {
+  const booking = buildLocalBooking(0, CANCELLATION);
+
   expect(needsCancellationNotice(booking, TWO_DAYS_LATER)).toBe(false);
 });
 
