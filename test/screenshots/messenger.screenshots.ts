@@ -78,10 +78,20 @@ it('captures the conversations and a thread', async () => {
 
 it('captures the driver directory', async () => {
   const phone = await browser.openPhone(await server.registerDriver());
-  await server.registerDriver({
-    name: 'Aaron Duarte',
-    companyName: 'Duarte Transportes',
-  });
+  // These names sort before those of the drivers that other files register.
+  for (const [name, companyName] of [
+    ['Aaron Duarte', 'Duarte Transportes'],
+    ['Abbie Lennox', 'Lennox Sameday'],
+    ['Abdul Rahman', 'Rahman Freight'],
+    ['Adam Mercer', 'Mercer Haulage'],
+    ['Adèle Fournier', 'Fournier Express'],
+    ['Agata Kowal', 'Kowal Transport'],
+    ['Aidan Byrne', 'Byrne Couriers'],
+    ['Aisha Okafor', 'Okafor Logistics'],
+    ['Alan Pritchard', 'Pritchard & Son'],
+  ]) {
+    await server.registerDriver({ name, companyName });
+  }
   await phone.openTab('Messages');
   await phone.setNetworkMode('offline');
   await phone.pressButton('New message');
