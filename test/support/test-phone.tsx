@@ -1,3 +1,4 @@
+import { clearInterval, setInterval } from 'node:timers';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { deleteApp, initializeApp, type FirebaseApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
@@ -33,6 +34,12 @@ import { FakeMediaStore } from '../fakes/fake-media-store';
 import { FakeStorage } from '../fakes/fake-storage';
 import { pressButton } from './interactions';
 
+/**
+ * In Node the SDK listens over gRPC, which a phone does not use. The emulator sometimes corrupts that
+ * stream when a commit coincides with a new listener, and the SDK then stays silent for a minute.
+ */
+const STREAM_RENEWAL_INTERVAL_MS = 10_000;
+
 /** A phone that runs the real `App` against the emulators. Its storage and fakes outlive the app's process. */
 export class TestPhone {
   readonly camera = createFakeCamera();
@@ -58,6 +65,7 @@ export class TestPhone {
   private readonly appName = `phone-${createId()}`;
   private readonly authItems = new Map<string, string>();
   private firebaseApp: FirebaseApp | null = null;
+  private streamRenewalTimer: NodeJS.Timeout | undefined;
   private unmountApp: (() => void) | null = null;
 
   get session() {
@@ -103,6 +111,7 @@ export class TestPhone {
     if (this.firebaseApp === null) {
       return;
     }
+    clearInterval(this.streamRenewalTimer);
     this.unmountApp?.();
     this.unmountApp = null;
     this.location.removeHandlers();
@@ -142,6 +151,10 @@ export class TestPhone {
     connectToEmulators(clients, LOOPBACK_HOST, this.emulatorPorts);
     const database = this.network.wrapDatabase(
       createFirestoreDatabase(clients),
+    );
+    this.streamRenewalTimer = setInterval(
+      database.reconnectListeners,
+      STREAM_RENEWAL_INTERVAL_MS,
     );
     return {
       auth: this.network.wrapAuth(createFirebaseAuthClient(clients.auth)),
