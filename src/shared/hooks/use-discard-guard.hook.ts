@@ -1,10 +1,15 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
 import {
   useConfirm,
   type ConfirmOptions,
 } from '../components/feedback/confirm-dialog.component';
-import { useAppNavigation } from './use-app-navigation.hook';
+import { useExitGuard } from './use-exit-guard.hook';
+
+export const DISCARD_DIALOG_OPTIONS = {
+  icon: 'trash-outline',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep',
+  isDestructive: true,
+} as const;
 
 /**
  * Asks before the back button or a back gesture discards unsaved input.
@@ -14,33 +19,10 @@ export function useDiscardGuard(
   hasUnsavedInput: boolean,
   question: Pick<ConfirmOptions, 'title' | 'message'>,
 ): () => void {
-  const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const isClosingRef = useRef(false);
-
-  async function confirmDiscard(): Promise<boolean> {
-    return (
-      isClosingRef.current ||
-      confirm({
-        ...question,
-        icon: 'trash-outline',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep',
-        isDestructive: true,
-      })
-    );
-  }
-
-  usePreventRemove(hasUnsavedInput, ({ data }) => {
-    void confirmDiscard().then(
-      isConfirmed => isConfirmed && navigation.dispatch(data.action),
+  return useExitGuard(hasUnsavedInput, allowExit => {
+    void confirm({ ...question, ...DISCARD_DIALOG_OPTIONS }).then(
+      isConfirmed => isConfirmed && allowExit(),
     );
   });
-
-  return function closeScreen() {
-    if (!isClosingRef.current) {
-      isClosingRef.current = true;
-      navigation.goBack();
-    }
-  };
 }

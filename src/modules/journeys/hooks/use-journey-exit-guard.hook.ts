@@ -1,15 +1,11 @@
-import {
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import { useRef } from 'react';
 import * as v from 'valibot';
 import type { Journey } from '../../../domain/journey';
 import { incompleteJourneyFormSchema } from '../../../domain/journey-form';
 import { useConfirm } from '../../../shared/components/feedback/confirm-dialog.component';
 import { useSession } from '../../../shared/context/session.context';
 import { useAction } from '../../../shared/hooks/use-action.hook';
-import { useAppNavigation } from '../../../shared/hooks/use-app-navigation.hook';
+import { DISCARD_DIALOG_OPTIONS } from '../../../shared/hooks/use-discard-guard.hook';
+import { useExitGuard } from '../../../shared/hooks/use-exit-guard.hook';
 import type { JourneyForm } from '../journey-form.interface';
 import { deleteJourney, saveJourney } from '../repositories/journey.repository';
 import { isJourneyComplete } from '../utils/journey-details.util';
@@ -35,20 +31,15 @@ export function useJourneyExitGuard({
   closeSearch,
 }: ExitGuardOptions): () => void {
   const session = useSession();
-  const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const isClosingRef = useRef(false);
   const { isDirty } = form.formState;
   const needsKeepDecision = isNew && !isJourneyComplete(journey);
 
   function confirmDiscard(): Promise<boolean> {
     return confirm({
-      icon: 'trash-outline',
+      ...DISCARD_DIALOG_OPTIONS,
       title: 'Discard your changes?',
       message: 'The journey will stay as it was.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep',
-      isDestructive: true,
     });
   }
 
@@ -76,29 +67,14 @@ export function useJourneyExitGuard({
     return true;
   }
 
-  const requestExit = useAction(async (action: NavigationAction) => {
+  const requestExit = useAction(async (allowExit: () => void) => {
     if (await (needsKeepDecision ? keepOrDeleteJourney() : confirmDiscard())) {
-      navigation.dispatch(action);
+      allowExit();
     }
   });
 
-  usePreventRemove(
+  return useExitGuard(
     closeSearch !== undefined || isDirty || needsKeepDecision,
-    ({ data }) => {
-      if (isClosingRef.current) {
-        navigation.dispatch(data.action);
-      } else if (closeSearch) {
-        closeSearch();
-      } else {
-        requestExit.run(data.action);
-      }
-    },
+    allowExit => (closeSearch ? closeSearch() : requestExit.run(allowExit)),
   );
-
-  return function closeScreen() {
-    if (!isClosingRef.current) {
-      isClosingRef.current = true;
-      navigation.goBack();
-    }
-  };
 }
