@@ -1,3 +1,4 @@
+import type { Size } from '../../../domain/quadrilateral';
 import { lightColors } from '../../../shared/theme/colors';
 import { createPathData, type Segment } from './signature-path.util';
 
@@ -8,13 +9,8 @@ export const BASELINE_FRACTION = 0.64;
 
 const SVG_MARGIN = 12;
 
-interface PadSize {
-  width: number;
-  height: number;
-}
-
 /** The visible part of the signature's coordinates, whose origin is the centre of the signing line. */
-export interface ViewBox extends PadSize {
+export interface ViewBox extends Size {
   x: number;
   y: number;
   /** Screen points per unit. */
@@ -36,7 +32,7 @@ export function hasStroke(segments: readonly Segment[]): boolean {
 /** Returns the view box with the largest scale, up to 1, that shows all of `segments` on a pad of `padSize`. */
 export function getViewBox(
   segments: readonly Segment[],
-  padSize: PadSize,
+  padSize: Size,
 ): ViewBox {
   const { left, top, right, bottom } = getBounds(segments);
   const requiredWidth = 2 * (Math.max(-left, right) + STROKE_WIDTH);
