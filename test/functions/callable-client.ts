@@ -1,3 +1,4 @@
+import '../support/close-connections';
 import { randomUUID } from 'node:crypto';
 import { getAuth as getAdminAuth } from 'firebase-admin/auth';
 import { initializeApp } from 'firebase/app';

@@ -1,3 +1,4 @@
+import './close-connections';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { ControllerClient } from '../../dev/controller/controller-client';
