@@ -27,6 +27,8 @@ function buildBundle(platform: Platform, bundlePath: string): BundleAnalysis {
     `--entry-file=${ENTRY_FILE}`,
     '--dev=false',
     '--minify=true',
+    // Metro's cache outlives a change to the Babel configuration.
+    '--reset-cache',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=build/${platform}`,
