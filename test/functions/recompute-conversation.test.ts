@@ -3,6 +3,7 @@ import {
   fetchRecord,
   getDocumentReference,
 } from '../../functions/src/firestore/records';
+import { handleThreadWrite } from '../../functions/src/triggers/handlers';
 import { recomputeConversation } from '../../functions/src/triggers/recompute-conversation';
 import {
   conversationCollection,
@@ -50,6 +51,12 @@ function storeReceipt(userId: string, readUntilMs: number) {
 async function recomputeAndFetch(conversationId = CONTROLLER_THREAD_ID) {
   await recomputeConversation(conversationId);
   return fetchRecord(conversationCollection, conversationId);
+}
+
+async function deliverMessageEvent(conversationId: string, messageId: string) {
+  const collection = getMessageCollection(conversationId);
+  const after = await getDocumentReference(collection, messageId).get();
+  await handleThreadWrite(conversationId, { after });
 }
 
 beforeEach(() =>
@@ -120,7 +127,7 @@ describe('the summary', () => {
     );
     const getSpy = jest.spyOn(Transaction.prototype, 'get');
 
-    await recomputeConversation(CONTROLLER_THREAD_ID, 'message-300');
+    await deliverMessageEvent(CONTROLLER_THREAD_ID, 'message-300');
 
     const snapshots = await Promise.all(
       getSpy.mock.results.map(({ value }) => value),
@@ -222,7 +229,7 @@ describe('a message notice', () => {
       body: 'Are you free?',
     });
 
-    await recomputeConversation(CONTROLLER_THREAD_ID, 'message-1');
+    await deliverMessageEvent(CONTROLLER_THREAD_ID, 'message-1');
 
     expect(await fetchNotices(DRIVER_ID)).toMatchObject([
       {
@@ -240,7 +247,7 @@ describe('a message notice', () => {
       senderName: 'Controller',
     });
 
-    await recomputeConversation(COWORKER_THREAD_ID, 'message-1');
+    await deliverMessageEvent(COWORKER_THREAD_ID, 'message-1');
 
     expect(await fetchNotices(DRIVER_ID)).toMatchObject([{ title: 'Mo Khan' }]);
   });
@@ -248,17 +255,17 @@ describe('a message notice', () => {
   it('is not raised for a message to the controllers', async () => {
     await storeMessages(CONTROLLER_THREAD_ID, {});
 
-    await recomputeConversation(CONTROLLER_THREAD_ID, 'message-1');
+    await deliverMessageEvent(CONTROLLER_THREAD_ID, 'message-1');
 
     expect(await fetchDocumentIds(noticeCollection)).toEqual([]);
   });
 
   it('is unchanged when its event is delivered again', async () => {
     await storeMessages(CONTROLLER_THREAD_ID, FROM_CONTROLLER);
-    await recomputeConversation(CONTROLLER_THREAD_ID, 'message-1');
+    await deliverMessageEvent(CONTROLLER_THREAD_ID, 'message-1');
     const [notice] = await fetchNotices(DRIVER_ID);
 
-    await recomputeConversation(CONTROLLER_THREAD_ID, 'message-1');
+    await deliverMessageEvent(CONTROLLER_THREAD_ID, 'message-1');
 
     expect(await fetchNotices(DRIVER_ID)).toEqual([notice]);
   });

@@ -64,7 +64,7 @@ export function writeRecord<TRecord extends { id: string }>(
 }
 
 /** Logs a malformed document instead of throwing, since no retry can repair it. */
-function parseRecord<TRecord extends { id: string }>(
+export function parseRecord<TRecord extends { id: string }>(
   collection: Collection<TRecord>,
   snapshot: DocumentSnapshot,
 ): TRecord | null {

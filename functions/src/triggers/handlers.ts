@@ -7,6 +7,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Change } from 'firebase-functions/firestore';
 import { getMessageCollection } from '../../../src/domain/message';
 import { cancelOpenBookings } from '../bookings/cancellation';
+import { raiseMessageNotice } from './raise-message-notice';
 import { recomputeBooking } from './recompute-booking';
 import { recomputeConversation } from './recompute-conversation';
 import { recomputeDriverVisibility } from './recompute-driver-visibility';
@@ -67,9 +68,10 @@ export async function handleThreadWrite(
   if (!after.exists) {
     return;
   }
-  const isMessage =
-    after.ref.parent.path === getMessageCollection(conversationId).path;
-  await recomputeConversation(conversationId, isMessage ? after.id : undefined);
+  await recomputeConversation(conversationId);
+  if (after.ref.parent.path === getMessageCollection(conversationId).path) {
+    await raiseMessageNotice(conversationId, after.id);
+  }
 }
 
 function hasChangedField(

@@ -1,26 +1,21 @@
-import { getFirestore } from 'firebase-admin/firestore';
 import { bookingCollection } from '../../../src/domain/booking';
-import {
-  readBookingProgress,
-  writeBooking,
-} from '../bookings/booking.repository';
+import { readBookingProgress } from '../bookings/booking.repository';
 import { hasFields } from '../firestore/has-fields';
-import { readRecord } from '../firestore/records';
+import { updateRecordOptimistically } from '../firestore/optimistic-update';
 
 /** Stores the booking's milestones, refusedStopIds and status if they have changed. */
-export function recomputeBooking(bookingId: string): Promise<void> {
-  return getFirestore().runTransaction(async transaction => {
-    const booking = await readRecord(transaction, bookingCollection, bookingId);
-    if (booking === null) {
-      return;
-    }
-    const progress = await readBookingProgress(transaction, booking);
-    if (!hasFields(booking, progress)) {
-      writeBooking(transaction, {
-        ...booking,
-        ...progress,
-        updatedAt: new Date(),
-      });
-    }
-  });
+export async function recomputeBooking(bookingId: string): Promise<void> {
+  await updateRecordOptimistically(
+    bookingCollection,
+    bookingId,
+    async (transaction, booking) => {
+      if (booking === null) {
+        return null;
+      }
+      const progress = await readBookingProgress(transaction, booking);
+      return hasFields(booking, progress)
+        ? null
+        : { ...progress, updatedAt: new Date() };
+    },
+  );
 }
