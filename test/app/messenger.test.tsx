@@ -36,6 +36,15 @@ function waitUntilReadOnServer(driverId: string, participantId?: string) {
   );
 }
 
+/** A trigger writes the profile, and a search reads the directory only once. */
+function waitUntilListedInDirectory(driverId: string) {
+  return waitUntil(async () =>
+    expect(
+      await server.database.getDocument(`driverProfiles/${driverId}`),
+    ).not.toBeNull(),
+  );
+}
+
 describe('chatting with the controller', () => {
   it('counts unread messages on Home, the tab and the row', async () => {
     const { driverId } = await signInNewDriver();
@@ -110,6 +119,7 @@ describe('chatting with a co-worker', () => {
       name: 'Łukasz Żak',
       companyName,
     });
+    await waitUntilListedInDirectory(coworker.driverId);
     const { driverId } = await signInNewDriver();
 
     await openTab('Messages');
