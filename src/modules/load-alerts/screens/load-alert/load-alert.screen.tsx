@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import type { LocalRecord } from '../../../../core/sync/local-records';
-import type { LoadAlert } from '../../../../domain/load-alert';
+import {
+  loadAlertCollection,
+  type LoadAlert,
+} from '../../../../domain/load-alert';
 import { Banner } from '../../../../shared/components/feedback/banner.component';
 import { EmptyState } from '../../../../shared/components/feedback/empty-state.component';
 import { Skeleton } from '../../../../shared/components/feedback/skeleton.component';
@@ -18,26 +21,25 @@ import { Summary } from '../../../../shared/components/ui/list-row.component';
 import { RouteSummary } from '../../../../shared/components/ui/route-summary.component';
 import { useAppNavigation } from '../../../../shared/hooks/use-app-navigation.hook';
 import { useNow } from '../../../../shared/hooks/use-now.hook';
+import { useRecordDownload } from '../../../../shared/hooks/use-record-download.hook';
 import type { ScreenProps } from '../../../../shared/routes';
 import { formatDayAndTime } from '../../../../shared/utils/date-format.util';
 import { formatWeight } from '../../../../shared/utils/number-format.util';
 import { LoadAlertHeader } from '../../components/load-alert-header.component';
-import {
-  useLoadAlertViewModel,
-  type LoadAlertViewModel,
-} from './load-alert.view-model';
+import { useLoadAlertViewModel } from './load-alert.view-model';
 
 export function LoadAlertScreen({
   route,
 }: ScreenProps<'LoadAlert'>): ReactElement {
-  const viewModel = useLoadAlertViewModel(route.params.loadAlertId);
+  const { loadAlertId } = route.params;
+  const viewModel = useLoadAlertViewModel(loadAlertId);
   const { alert } = viewModel;
   return (
     <Screen>
       <AppBar title="Load alert" dismissal="back" />
       {alert === null ? (
         <ScreenContent reachesBottomEdge>
-          <MissingAlert {...viewModel} />
+          <MissingAlert loadAlertId={loadAlertId} />
         </ScreenContent>
       ) : (
         <>
@@ -115,15 +117,13 @@ function AlertDetails({
   );
 }
 
-function MissingAlert({
-  fetchStatus,
-  retryFetch,
-}: LoadAlertViewModel): ReactElement {
+function MissingAlert({ loadAlertId }: { loadAlertId: string }): ReactElement {
   const navigation = useAppNavigation();
-  switch (fetchStatus) {
-    case 'pending':
+  const download = useRecordDownload(loadAlertCollection, loadAlertId);
+  switch (download.status) {
+    case 'loading':
       return <Skeleton />;
-    case 'error':
+    case 'unreachable':
       return (
         <EmptyState
           icon="cloud-offline-outline"
@@ -131,10 +131,14 @@ function MissingAlert({
           title="Not downloaded yet"
           message="Opening this alert needs signal."
         >
-          <Button label="Try again" onPress={retryFetch} />
+          <Button
+            label="Try again"
+            isLoading={download.isFetching}
+            onPress={download.retry}
+          />
         </EmptyState>
       );
-    case 'success':
+    case 'not-found':
       return (
         <EmptyState
           icon="flash-off-outline"

@@ -1,13 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { RefusedRequestError } from '../../../../../core/errors';
 import { bookingCollection } from '../../../../../domain/booking';
 import { EmptyState } from '../../../../../shared/components/feedback/empty-state.component';
 import { Skeleton } from '../../../../../shared/components/feedback/skeleton.component';
 import { Button } from '../../../../../shared/components/ui/button.component';
-import { useSession } from '../../../../../shared/context/session.context';
 import { useAppNavigation } from '../../../../../shared/hooks/use-app-navigation.hook';
-import { useIsOnline } from '../../../../../shared/hooks/use-sync.hook';
+import { useRecordDownload } from '../../../../../shared/hooks/use-record-download.hook';
 
 /** Downloads a booking that is not on the phone, as when a notice opens it, and shows how that is going. */
 export function MissingBooking({
@@ -15,19 +12,10 @@ export function MissingBooking({
 }: {
   bookingId: string;
 }): ReactElement {
-  const { mirror, records } = useSession();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
-  const download = useQuery({
-    queryKey: ['booking-download', bookingId],
-    queryFn: async () => {
-      await mirror.fetchRecord(bookingCollection, bookingId);
-      return records.getRecord(bookingCollection, bookingId);
-    },
-    enabled: isOnline,
-  });
+  const download = useRecordDownload(bookingCollection, bookingId);
 
-  if (download.data === null || download.error instanceof RefusedRequestError) {
+  if (download.status === 'not-found') {
     return (
       <EmptyState
         icon="help-circle-outline"
@@ -42,7 +30,7 @@ export function MissingBooking({
       </EmptyState>
     );
   }
-  if (isOnline && !download.isError) {
+  if (download.status === 'loading') {
     return <Skeleton />;
   }
   return (
@@ -55,7 +43,7 @@ export function MissingBooking({
       <Button
         label="Try again"
         isLoading={download.isFetching}
-        onPress={() => void download.refetch()}
+        onPress={download.retry}
       />
     </EmptyState>
   );
