@@ -4,6 +4,7 @@ import { createFirebaseClients } from '../../src/core/firebase/firebase-clients'
 import { createFirestoreDatabase } from '../../src/core/firebase/firestore-database.adapter';
 import type { RemoteDatabase } from '../../src/core/interfaces/remote-database.interface';
 import { createId } from '../../src/core/utils/id.util';
+import { withCommitRetries } from './commit-retries';
 import type { Login } from './controller-account';
 import { connectToEmulators, DEMO_FIREBASE_OPTIONS } from './emulator-clients';
 import { LOOPBACK_HOST, type Ports } from './emulator-config';
@@ -31,7 +32,7 @@ export async function signInUser(
   );
   return {
     app,
-    database: createFirestoreDatabase(clients),
+    database: withCommitRetries(createFirestoreDatabase(clients)),
     userId: user.uid,
     name,
   };

@@ -2,6 +2,7 @@ import './close-connections';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { ControllerClient } from '../../dev/controller/controller-client';
+import { withCommitRetries } from '../../dev/emulators/commit-retries';
 import { createControllerAccount } from '../../dev/emulators/controller-account';
 import {
   connectToEmulators,
@@ -45,7 +46,7 @@ export class TestServer {
   async connect() {
     const clients = createFirebaseClients(this.adminApp, inMemoryPersistence);
     connectToEmulators(clients, LOOPBACK_HOST, ports, 'owner');
-    this.database = createFirestoreDatabase(clients);
+    this.database = withCommitRetries(createFirestoreDatabase(clients));
     const login = createLogin();
     await createControllerAccount(ports, createId(), login);
     this.controller = await ControllerClient.signIn(ports, login, 'Morgan Lee');
