@@ -6,8 +6,8 @@ const {
 
 module.exports = {
   testTimeout: 90_000,
-  // The emulators and Chromium need the remaining cores.
-  maxWorkers: '50%',
+  // In the Firestore emulator, one test file's locks and listeners can fail another's commit.
+  maxWorkers: 1,
   workerIdleMemoryLimit: '2GB',
   projects: [
     {
